@@ -1,0 +1,82 @@
+CREATE TABLE `metricDaily` (
+	`date` text NOT NULL,
+	`type` text NOT NULL,
+	`value` real NOT NULL,
+	`unit` text NOT NULL,
+	`source` text NOT NULL,
+	PRIMARY KEY(`date`, `type`)
+);
+--> statement-breakpoint
+CREATE TABLE `reads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`kind` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`headline` text NOT NULL,
+	`body` text NOT NULL,
+	`vitalityIn` integer NOT NULL,
+	`vitalityTotal` integer NOT NULL,
+	`inputs` text NOT NULL,
+	`aiGenerated` integer NOT NULL,
+	`writer` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `readsByDay` ON `reads` (`date`,`kind`);--> statement-breakpoint
+CREATE TABLE `notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`text` text NOT NULL,
+	`tags` text NOT NULL,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `notesByDate` ON `notes` (`date`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `labResults` (
+	`id` text PRIMARY KEY NOT NULL,
+	`biomarker` text NOT NULL,
+	`value` real,
+	`unit` text NOT NULL,
+	`rangeLow` real,
+	`rangeHigh` real,
+	`rangeText` text,
+	`collectedOn` text NOT NULL,
+	`sourceDocId` text,
+	`confirmed` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `labResultsByBiomarker` ON `labResults` (`biomarker`,`collectedOn`);--> statement-breakpoint
+CREATE TABLE `sourceDocuments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`localPath` text NOT NULL,
+	`importedAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `medications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`dose` text NOT NULL,
+	`frequency` text NOT NULL,
+	`startedOn` text,
+	`stoppedOn` text,
+	`explanation` text
+);
+--> statement-breakpoint
+CREATE TABLE `prepDocs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`inputIds` text NOT NULL,
+	`visitOn` text,
+	`subject` text NOT NULL,
+	`output` text NOT NULL,
+	`questions` text NOT NULL,
+	`language` text NOT NULL,
+	`aiGenerated` integer NOT NULL,
+	`createdAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `prepDocsByTime` ON `prepDocs` (`createdAt`,`id`);--> statement-breakpoint
+CREATE TABLE `settings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);

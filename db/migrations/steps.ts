@@ -1,0 +1,17 @@
+// Written by `npm run db:generate`.
+export const MIGRATIONS: string[][] = [
+  [
+    "CREATE TABLE `metricDaily` (\n\t`date` text NOT NULL,\n\t`type` text NOT NULL,\n\t`value` real NOT NULL,\n\t`unit` text NOT NULL,\n\t`source` text NOT NULL,\n\tPRIMARY KEY(`date`, `type`)\n);",
+    "CREATE TABLE `reads` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`date` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`createdAt` text NOT NULL,\n\t`headline` text NOT NULL,\n\t`body` text NOT NULL,\n\t`vitalityIn` integer NOT NULL,\n\t`vitalityTotal` integer NOT NULL,\n\t`inputs` text NOT NULL,\n\t`aiGenerated` integer NOT NULL,\n\t`writer` text NOT NULL\n);",
+    "CREATE UNIQUE INDEX `readsByDay` ON `reads` (`date`,`kind`);",
+    "CREATE TABLE `notes` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`date` text NOT NULL,\n\t`text` text NOT NULL,\n\t`tags` text NOT NULL,\n\t`createdAt` text NOT NULL\n);",
+    "CREATE INDEX `notesByDate` ON `notes` (`date`,`createdAt`);",
+    "CREATE TABLE `labResults` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`biomarker` text NOT NULL,\n\t`value` real,\n\t`unit` text NOT NULL,\n\t`rangeLow` real,\n\t`rangeHigh` real,\n\t`rangeText` text,\n\t`collectedOn` text NOT NULL,\n\t`sourceDocId` text,\n\t`confirmed` integer NOT NULL\n);",
+    "CREATE INDEX `labResultsByBiomarker` ON `labResults` (`biomarker`,`collectedOn`);",
+    "CREATE TABLE `sourceDocuments` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`kind` text NOT NULL,\n\t`localPath` text NOT NULL,\n\t`importedAt` text NOT NULL\n);",
+    "CREATE TABLE `medications` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`name` text NOT NULL,\n\t`dose` text NOT NULL,\n\t`frequency` text NOT NULL,\n\t`startedOn` text,\n\t`stoppedOn` text,\n\t`explanation` text\n);",
+    "CREATE TABLE `prepDocs` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`kind` text NOT NULL,\n\t`inputIds` text NOT NULL,\n\t`visitOn` text,\n\t`subject` text NOT NULL,\n\t`output` text NOT NULL,\n\t`questions` text NOT NULL,\n\t`language` text NOT NULL,\n\t`aiGenerated` integer NOT NULL,\n\t`createdAt` text NOT NULL\n);",
+    "CREATE INDEX `prepDocsByTime` ON `prepDocs` (`createdAt`,`id`);",
+    "CREATE TABLE `settings` (\n\t`key` text PRIMARY KEY NOT NULL,\n\t`value` text NOT NULL\n);"
+  ]
+];

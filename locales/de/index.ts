@@ -1,0 +1,16 @@
+export { ai } from './ai';
+export { ask } from './ask';
+export { common } from './common';
+export { data } from './data';
+export { deletion } from './deletion';
+export { documents } from './documents';
+export { handout } from './handout';
+export { journal } from './journal';
+export { labs } from './labs';
+export { onboarding } from './onboarding';
+export { prepare } from './prepare';
+export { reads } from './reads';
+export { redaction } from './redaction';
+export { settings } from './settings';
+export { surfaces } from './surfaces';
+export { today } from './today';

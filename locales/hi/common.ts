@@ -1,0 +1,45 @@
+import type { common as english } from '../en/common';
+import type { Translation } from '../types';
+
+export const common: Translation<typeof english> = {
+  appName: 'Nadilo',
+  tabs: {
+    Labs: 'जाँचें',
+    Ask: 'पूछें',
+    Today: 'आज',
+    Journal: 'डायरी',
+    Prepare: 'तैयारी',
+  },
+  save: 'सहेजें',
+  saved: 'सहेजा गया',
+  cancel: 'रद्द करें',
+  close: 'बंद करें',
+  back: 'वापस',
+  done: 'हो गया',
+  continue: 'आगे बढ़ें',
+  add: 'जोड़ें',
+  edit: 'बदलें',
+  delete: 'मिटाएँ',
+  deleted: 'मिटा दिया गया',
+  share: 'शेयर करें',
+  clear: 'साफ़ करें',
+  tryAgain: 'फिर से कोशिश करें',
+  openSettings: 'फ़ोन की सेटिंग खोलें',
+  loading: 'लोड हो रहा है',
+  chooseDate: 'तारीख़ चुनें',
+  about: '{{subject}} के बारे में',
+  aiGenerated: 'AI द्वारा लिखा गया',
+  notAdvice: 'यह सामान्य जानकारी है, चिकित्सा सलाह नहीं।',
+  failed: 'यह नहीं हो पाया, पर कुछ खोया नहीं है। कृपया फिर से कोशिश करें।',
+  outOfSpace: 'फ़ोन में जगह नहीं है, इसलिए यह सहेजा नहीं गया। जगह खाली करके फिर से कोशिश करें।',
+  discard: {
+    title: 'बदलाव छोड़ दें?',
+    message: 'आपने यहाँ जो लिखा है, वह अभी सहेजा नहीं गया है।',
+    confirm: 'छोड़ दें',
+    cancel: 'लिखना जारी रखें',
+  },
+  broken: {
+    title: 'इस स्क्रीन में कोई गड़बड़ी हुई',
+    line: 'आपका सहेजा हुआ डेटा सुरक्षित है। फिर से कोशिश करें या ऐप के किसी और हिस्से में जाएँ।',
+  },
+};

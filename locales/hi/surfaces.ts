@@ -1,0 +1,4 @@
+import type { surfaces as english } from '../en/surfaces';
+import type { Translation } from '../types';
+
+export const surfaces: Translation<typeof english> = {};

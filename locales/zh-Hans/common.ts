@@ -1,0 +1,45 @@
+import type { common as english } from '../en/common';
+import type { TranslationWithoutSingulars } from '../types';
+
+export const common: TranslationWithoutSingulars<typeof english> = {
+  appName: 'Nadilo',
+  tabs: {
+    Labs: '化验',
+    Ask: '提问',
+    Today: '今天',
+    Journal: '日记',
+    Prepare: '就诊准备',
+  },
+  save: '保存',
+  saved: '已保存',
+  cancel: '取消',
+  close: '关闭',
+  back: '返回',
+  done: '完成',
+  continue: '继续',
+  add: '添加',
+  edit: '编辑',
+  delete: '删除',
+  deleted: '已删除',
+  share: '分享',
+  clear: '清除',
+  tryAgain: '重试',
+  openSettings: '打开手机设置',
+  loading: '正在加载',
+  chooseDate: '选择日期',
+  about: '关于{{subject}}',
+  aiGenerated: 'AI 生成',
+  notAdvice: '仅为一般信息，并非医疗建议。',
+  failed: '操作未成功，但数据没有丢失。请重试。',
+  outOfSpace: '手机存储空间不足，未能保存。请清理空间后重试。',
+  discard: {
+    title: '放弃更改？',
+    message: '你在这里输入的内容尚未保存。',
+    confirm: '放弃',
+    cancel: '继续编辑',
+  },
+  broken: {
+    title: '此页面出了问题',
+    line: '已保存的数据是安全的。请重试，或先使用其他功能。',
+  },
+};

@@ -1,0 +1,24 @@
+import type { Database, DatabaseFile } from '@/db/database';
+import type { Cipher } from './cipher/types';
+import type { Clock } from './clock/types';
+import type { Device } from './device/types';
+import type { FileStore } from './files/types';
+import type { Network } from './network/types';
+import type { SecretStore } from './secrets/types';
+import type { Sharing } from './sharing/types';
+
+/** Every edge between the app and the world. An entry point builds one and hands it to `App`. */
+export interface Services {
+  clock: Clock;
+  device: Device;
+  network: Network;
+  cipher: Cipher;
+  secrets: SecretStore;
+  db: Database;
+  dbFile: DatabaseFile;
+  /** The data folder: source documents and handouts. */
+  files: FileStore;
+  /** The system's cache folder: copies of picked files, and files on their way out. */
+  cache: FileStore;
+  sharing: Sharing;
+}
