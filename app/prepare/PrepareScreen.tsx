@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { Disclaimer } from '@/components/Disclaimer';
+import { Screen } from '@/components/screen/Screen';
+import { useWording } from '@/components/wording';
+
+export function PrepareScreen(): ReactNode {
+  const { t } = useWording();
+  return (
+    <Screen title={t('common.tabs.Prepare')}>
+      <Disclaimer />
+    </Screen>
+  );
+}

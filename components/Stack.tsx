@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from '@/theme/layout';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+/** Children one under another. */
+export function Stack({ gap = 'md', style, ...rest }: Props): ReactNode {
+  return <View style={[{ gap: space[gap] }, style]} {...rest} />;
+}
+
+/** Children side by side, wrapping when long words or large text need the room. */
+export function Inline({ gap = 'sm', style, ...rest }: Props): ReactNode {
+  return <View style={[styles.inline, { columnGap: space[gap] }, style]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: space.xs },
+});

@@ -1,0 +1,25 @@
+import 'react-native-gesture-handler/jestSetup';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+// Each of these is the library's own stand-in for its native side.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Stored data arrives on its own time, which React wants declared.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// The query cache's five-minute clean-up timers must not keep Jest waiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
