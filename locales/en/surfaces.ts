@@ -1,1 +1,3 @@
-export const surfaces = {};
+export const surfaces = {
+  stages: { redacting: 'Redacting', sending: 'Sending', writing: 'Writing', done: 'Done' },
+};

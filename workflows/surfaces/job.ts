@@ -1,0 +1,43 @@
+import { JOB_STAGES, type JobStage, type JobStatus } from '@/domain/surfaces/job';
+import type { Language } from '@/domain/language';
+import { translatorFor } from '@/locales/translator';
+import type { JobActivity, ShownJob } from '@/services/jobActivity/types';
+
+/** Neither call waits or throws, so the activity can't slow or break the job that it shows. */
+export interface Job {
+  report(stage: JobStage): void;
+  /** Takes the activity away, unless the job got as far as `done`. Call it in a `finally`. */
+  end(): void;
+}
+
+function statusAt(stage: JobStage, language: Language): JobStatus {
+  const { t } = translatorFor(language);
+  return {
+    title: t('common.appName'),
+    stage: t(`surfaces.stages.${stage}`),
+    progress: (JOB_STAGES.indexOf(stage) + 1) / JOB_STAGES.length,
+  };
+}
+
+/** Shows an AI job outside the app, starting at Redacting. */
+export function startJob({ jobActivity }: { jobActivity: JobActivity }, language: Language): Job {
+  const shown = jobActivity.show(statusAt('redacting', language));
+  let lastStep: Promise<unknown> = shown.catch(() => undefined);
+  let over = false;
+
+  function enqueue(step: (job: ShownJob) => Promise<void>): void {
+    if (!over) lastStep = lastStep.then(() => shown.then(step)).catch(() => undefined);
+  }
+
+  return {
+    report(stage) {
+      const status = statusAt(stage, language);
+      enqueue((job) => (stage === 'done' ? job.finish(status) : job.update(status)));
+      over ||= stage === 'done';
+    },
+    end() {
+      enqueue((job) => job.dismiss());
+      over = true;
+    },
+  };
+}
