@@ -34,17 +34,27 @@ CREATE INDEX `notesByDate` ON `notes` (`date`,`createdAt`);--> statement-breakpo
 CREATE TABLE `labResults` (
 	`id` text PRIMARY KEY NOT NULL,
 	`biomarker` text NOT NULL,
+	`name` text NOT NULL,
+	`biomarkerId` text,
+	`specimen` text NOT NULL,
 	`value` real,
+	`decimals` integer NOT NULL,
+	`comparator` text,
+	`textValue` text,
 	`unit` text NOT NULL,
 	`rangeLow` real,
 	`rangeHigh` real,
+	`rangeLowStrict` integer NOT NULL,
+	`rangeHighStrict` integer NOT NULL,
 	`rangeText` text,
 	`collectedOn` text NOT NULL,
 	`sourceDocId` text,
 	`confirmed` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `labResultsByBiomarker` ON `labResults` (`biomarker`,`collectedOn`);--> statement-breakpoint
+CREATE INDEX `labResultsByBiomarker` ON `labResults` (`biomarker`,`confirmed`,`collectedOn`);--> statement-breakpoint
+CREATE INDEX `labResultsToReview` ON `labResults` (`confirmed`) WHERE confirmed = 0;--> statement-breakpoint
+CREATE INDEX `labResultsBySource` ON `labResults` (`sourceDocId`);--> statement-breakpoint
 CREATE TABLE `sourceDocuments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
