@@ -18,6 +18,8 @@ export interface DialogFrameProps {
   onClose: () => void;
   /** Buttons that stay in view while the content scrolls. */
   footer?: ReactNode;
+  /** Fills the screen, for content as long as a document. */
+  fullScreen?: boolean;
   children: ReactNode;
 }
 
@@ -26,13 +28,20 @@ export function DialogFrame({
   title,
   onClose,
   footer,
+  fullScreen,
   children,
   above,
 }: DialogFrameProps & { above?: ReactNode }): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const clearOfBars = { marginTop: insets.top + space.md, marginBottom: insets.bottom + space.md };
+  const shape = fullScreen
+    ? { flex: 1, paddingTop: insets.top, paddingBottom: insets.bottom }
+    : [
+        styles.card,
+        cardSurface(colors),
+        { marginTop: insets.top + space.md, marginBottom: insets.bottom + space.md },
+      ];
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView style={[styles.window, { backgroundColor: colors.scrim }]}>
@@ -46,14 +55,9 @@ export function DialogFrame({
           <Animated.View
             entering={APPEAR}
             onAccessibilityEscape={onClose}
-            style={[
-              styles.card,
-              cardSurface(colors),
-              { backgroundColor: colors.dialog },
-              clearOfBars,
-            ]}
+            style={[shape, { backgroundColor: colors.dialog }]}
           >
-            <View style={[styles.handle, { backgroundColor: colors.hairline }]} />
+            {!fullScreen && <View style={[styles.handle, { backgroundColor: colors.hairline }]} />}
             <View style={styles.header}>
               <View style={styles.title}>
                 <Title variant="dialogTitle">{title}</Title>
