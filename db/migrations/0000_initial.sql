@@ -26,11 +26,13 @@ CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
 	`text` text NOT NULL,
+	`searchText` text NOT NULL,
 	`tags` text NOT NULL,
+	`corrections` text NOT NULL,
 	`createdAt` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `notesByDate` ON `notes` (`date`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `notesByDate` ON `notes` (`date`,`createdAt`,`id`);--> statement-breakpoint
 CREATE TABLE `labResults` (
 	`id` text PRIMARY KEY NOT NULL,
 	`biomarker` text NOT NULL,
