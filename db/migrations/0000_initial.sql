@@ -1,3 +1,23 @@
+CREATE TABLE `handouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`prepDocId` text NOT NULL,
+	`inputIds` text NOT NULL,
+	`choices` text NOT NULL,
+	`page` text,
+	`pdfPath` text,
+	`ownerToken` text,
+	`linkUrl` text,
+	`linkExpiresAt` text,
+	`linkedPdfPath` text,
+	`revoked` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `handouts_prepDocId_unique` ON `handouts` (`prepDocId`);--> statement-breakpoint
+CREATE TABLE `pendingRevocations` (
+	`ownerToken` text PRIMARY KEY NOT NULL,
+	`expiresAt` text
+);
+--> statement-breakpoint
 CREATE TABLE `metricDaily` (
 	`date` text NOT NULL,
 	`type` text NOT NULL,

@@ -1,6 +1,9 @@
 // Written by `npm run db:generate`.
 export const MIGRATIONS: string[][] = [
   [
+    "CREATE TABLE `handouts` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`prepDocId` text NOT NULL,\n\t`inputIds` text NOT NULL,\n\t`choices` text NOT NULL,\n\t`page` text,\n\t`pdfPath` text,\n\t`ownerToken` text,\n\t`linkUrl` text,\n\t`linkExpiresAt` text,\n\t`linkedPdfPath` text,\n\t`revoked` integer DEFAULT false NOT NULL\n);",
+    "CREATE UNIQUE INDEX `handouts_prepDocId_unique` ON `handouts` (`prepDocId`);",
+    "CREATE TABLE `pendingRevocations` (\n\t`ownerToken` text PRIMARY KEY NOT NULL,\n\t`expiresAt` text\n);",
     "CREATE TABLE `metricDaily` (\n\t`date` text NOT NULL,\n\t`type` text NOT NULL,\n\t`value` real NOT NULL,\n\t`unit` text NOT NULL,\n\t`source` text NOT NULL,\n\tPRIMARY KEY(`date`, `type`)\n);",
     "CREATE TABLE `reads` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`date` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`createdAt` text NOT NULL,\n\t`headline` text NOT NULL,\n\t`body` text NOT NULL,\n\t`vitalityIn` integer NOT NULL,\n\t`vitalityTotal` integer NOT NULL,\n\t`inputs` text NOT NULL,\n\t`aiGenerated` integer NOT NULL,\n\t`writer` text NOT NULL\n);",
     "CREATE UNIQUE INDEX `readsByDay` ON `reads` (`date`,`kind`);",

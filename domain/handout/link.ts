@@ -1,0 +1,17 @@
+import { sha256 } from '@noble/hashes/sha2';
+import { bytesToHex } from '@noble/hashes/utils';
+import type { Timestamp } from '../calendar';
+
+/** Only the token's holder can name this id, so the service needs no secret to know the owner. */
+export function linkIdOf(ownerToken: string): string {
+  return bytesToHex(sha256(ownerToken)).slice(0, 32);
+}
+
+/** A browser never sends what follows the `#`, so the service never sees the key. */
+export function linkUrlOf(serviceUrl: string, id: string, key: Uint8Array): string {
+  return `${serviceUrl}/#${id}${bytesToHex(key)}`;
+}
+
+export function isUnexpired(expiresAt: Timestamp | null, now: Date): boolean {
+  return expiresAt !== null && new Date(expiresAt) > now;
+}

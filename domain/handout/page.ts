@@ -1,0 +1,60 @@
+import type { Language } from '../language';
+import type { Paper } from '../settings';
+
+/** In points, of which there are 72 to the inch. */
+export const PAPER_SIZES: Record<Paper, { width: number; height: number }> = {
+  a4: { width: 595, height: 842 },
+  letter: { width: 612, height: 792 },
+};
+
+export interface Section<Entry> {
+  heading: string;
+  /** Says that an AI wrote it, or where its figures come from. */
+  note: string;
+  entries: Entry[];
+  /** "and n more", when some entries found no room. */
+  more: string;
+}
+
+export interface LabLine {
+  name: string;
+  result: string;
+  flag: string;
+  range: string;
+  date: string;
+  /** The direction since the result before, with that result. */
+  change: string;
+  outside: boolean;
+}
+
+export const LAB_COLUMNS = ['name', 'result', 'flag', 'range', 'date', 'change'] as const;
+
+export interface MedicationLine {
+  name: string;
+  details: string;
+}
+
+export interface TrendLine {
+  name: string;
+  average: string;
+  before: string;
+}
+
+/** A handout put into words. All of it is plain text, and an empty text is not shown. */
+export interface Page {
+  language: Language;
+  /** The language of the summary and the questions, which are not translated. */
+  proseLanguage: Language;
+  paper: Paper;
+  title: string;
+  name: string;
+  dates: string[];
+  reason: Section<string>;
+  questions: Section<string>;
+  summary: Section<string>;
+  labs: Section<LabLine>;
+  labColumns: Record<(typeof LAB_COLUMNS)[number], string>;
+  medications: Section<MedicationLine>;
+  trends: Section<TrendLine>;
+  disclaimer: string;
+}
