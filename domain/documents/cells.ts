@@ -1,0 +1,58 @@
+import { cleanText } from './cleanText';
+import type { Cell, TextBox } from './types';
+
+/** Gaps and sizes, in text heights. */
+const SPACE_GAP = 0.12;
+const COLUMN_GAP = 0.75;
+const OVERPRINT_SHIFT = 0.15;
+const SUPERSCRIPT_SIZE = 0.88;
+const SUPERSCRIPT_RISE = 0.12;
+
+const POWER_BASE = /(?:10|(?<![a-z])[cmuµμ]?m)$/i;
+const FOOTNOTE_MARK = /^\(?(?:[\d, *†‡#]{1,5}|[a-z])\)?$/;
+
+/** Some reports draw bold by printing the same text several times, slightly shifted. */
+function isOverprint(box: TextBox, previous: TextBox): boolean {
+  return box.text === previous.text && box.x - previous.x < box.height * OVERPRINT_SHIFT;
+}
+
+function isSuperscript(box: TextBox, previous: TextBox): boolean {
+  return (
+    box.height < previous.height * SUPERSCRIPT_SIZE &&
+    previous.y - box.y > previous.height * SUPERSCRIPT_RISE
+  );
+}
+
+/** What a box adds to the cell before it. A raised mark is a power or else points to a footnote. */
+function addition(cell: Cell, box: TextBox, { raised = false, spaced = false }): string {
+  if (raised && FOOTNOTE_MARK.test(box.text)) {
+    if (!POWER_BASE.test(cell.text)) return '';
+    return cell.text.endsWith('10') ? `^${box.text}` : box.text;
+  }
+  return spaced ? ` ${box.text}` : box.text;
+}
+
+/** Joins one line's boxes into cells. A recogniser's boxes hug the ink, so they show no superscripts. */
+export function toCells(boxes: readonly TextBox[], height: number, recognised: boolean): Cell[] {
+  const cells: Cell[] = [];
+  let previous: TextBox | undefined;
+  for (const box of [...boxes].sort((a, b) => a.x - a.width / 2 - (b.x - b.width / 2))) {
+    if (previous && isOverprint(box, previous)) continue;
+    const left = box.x - box.width / 2;
+    const right = left + box.width;
+    const cell = cells.at(-1);
+    if (cell && previous && left - cell.right < height * COLUMN_GAP) {
+      cell.text += addition(cell, box, {
+        raised: !recognised && isSuperscript(box, previous),
+        spaced: recognised || left - cell.right > height * SPACE_GAP,
+      });
+      cell.right = Math.max(cell.right, right);
+      cell.confidence = Math.min(cell.confidence, box.confidence);
+    } else {
+      cells.push({ text: box.text, left, right, confidence: box.confidence });
+    }
+    previous = box;
+  }
+  for (const cell of cells) cell.text = cleanText(cell.text);
+  return cells.filter((cell) => cell.text !== '');
+}

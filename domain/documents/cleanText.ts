@@ -1,0 +1,30 @@
+const PLAIN_ASCII = /^[ -~]*$/;
+
+/** Radicals, compatibility ideographs, ligatures and full-width forms. NFKC on all else would turn 10⁹ into 109. */
+const LOOK_ALIKES = /[\u2e80-\u2fdf\u3300-\u33ff\uf900-\ufb06\uff01-\uff5e]/g;
+const INVISIBLE = /[\p{Cc}\p{Co}\u200b\ufeff\ufffd]/gu;
+const SPACE_INSIDE_CHINESE = /(?<=[\u4e00-\u9fff]) (?=[\u4e00-\u9fff])/g;
+
+/** Gives each character its everyday code point, and each gap one space. */
+export function cleanText(text: string): string {
+  const spaced = text.replace(/\s+/g, ' ');
+  if (PLAIN_ASCII.test(spaced)) return spaced.trim();
+  return spaced
+    .replace(INVISIBLE, '')
+    .replace(LOOK_ALIKES, (character) => character.normalize('NFKC'))
+    .replace(SPACE_INSIDE_CHINESE, '')
+    .normalize('NFC')
+    .trim();
+}
+
+const SHORT_I_FIRST = /\u093f((?:[\u0915-\u0939]\u093c?\u094d)*[\u0915-\u0939]\u093c?)/g;
+const SHORT_I_WITHOUT_CONSONANT = /(?<![\u0915-\u0939\u093c])\u093f/;
+
+/** Hindi draws its short i before the consonant that it follows, and many PDFs store it as drawn. */
+export function isInDrawnOrder(text: string): boolean {
+  return text.includes('\u093f') && SHORT_I_WITHOUT_CONSONANT.test(text);
+}
+
+export function toSpokenOrder(text: string): string {
+  return text.replace(SHORT_I_FIRST, '$1\u093f');
+}
