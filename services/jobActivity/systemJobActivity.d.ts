@@ -1,0 +1,3 @@
+import type { JobActivity } from './types';
+
+export const systemJobActivity: JobActivity;

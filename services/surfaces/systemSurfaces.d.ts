@@ -1,0 +1,3 @@
+import type { Surface } from './types';
+
+export const systemSurfaces: Surface[];
