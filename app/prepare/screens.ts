@@ -1,1 +1,3 @@
-export const prepareScreens = {};
+import { ResultScreen } from './result/ResultScreen';
+
+export const prepareScreens = { PrepResult: ResultScreen };

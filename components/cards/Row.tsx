@@ -7,6 +7,8 @@ import { Text } from '../Text';
 
 export interface RowProps extends AccessibilityProps {
   title: string;
+  /** Cuts short a title that the user wrote. */
+  titleLines?: number;
   subtitle?: string;
   /** Shown on a tile at the start. */
   icon?: IconName;
@@ -20,6 +22,7 @@ export interface RowProps extends AccessibilityProps {
 
 export function Row({
   title,
+  titleLines,
   subtitle,
   icon,
   left,
@@ -33,7 +36,9 @@ export function Row({
       {icon && <IconTile name={icon} />}
       {left}
       <View style={styles.words}>
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant="rowTitle" numberOfLines={titleLines}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="hint">{subtitle}</Text> : null}
       </View>
       {right}

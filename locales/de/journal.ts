@@ -1,4 +1,71 @@
 import type { journal as english } from '../en/journal';
 import type { Translation } from '../types';
 
-export const journal: Translation<typeof english> = {};
+export const journal: Translation<typeof english> = {
+  count_one: '{{count}} Notiz',
+  count_other: '{{count}} Notizen',
+  new: 'Neu',
+  newNote: 'Neue Notiz',
+  note: 'Notiz',
+  search: 'Notizen durchsuchen',
+  empty: {
+    title: 'Noch keine Notizen',
+    line: 'Halten Sie fest, wie es Ihnen geht, und sehen Sie es neben den Werten des Tages. Ihre Worte bleiben auf diesem Telefon.',
+  },
+  noMatch: {
+    title: 'Keine passende Notiz',
+    line: 'Versuchen Sie ein anderes Wort oder ein Stichwort.',
+    action: 'Alle Notizen anzeigen',
+  },
+  text: 'Wie geht es Ihnen?',
+  textHint: 'Diese Worte bleiben auf diesem Telefon. Eine KI sieht nur die Stichwörter.',
+  tooLong:
+    'Eine Notiz fasst bis zu {{limit}} Zeichen. Verschieben Sie einen Teil in eine zweite Notiz.',
+  date: 'Datum',
+  save: 'Notiz speichern',
+  saved: 'Notiz gespeichert',
+  tagCard: {
+    label: 'Stichwörter',
+    info: 'Nadilo sucht auf diesem Telefon nach Alltagswörtern in Ihrer Notiz und wählt Stichwörter aus einer festen Liste. Verneintes wie „keine Kopfschmerzen“ zählt nicht. Tippen Sie auf ein Stichwort, um es zu korrigieren.',
+    none: 'Stichwörter erscheinen hier, während Sie schreiben.',
+    more: 'Stichwort hinzufügen',
+  },
+  day: {
+    label: 'Werte dieses Tages',
+    info: 'Jedes Signal wird mit Ihrem üblichen Bereich aus den 28 Tagen vor diesem Datum verglichen.',
+    none: 'Für diesen Tag gibt es keine Messwerte.',
+  },
+  patterns: {
+    label: 'Muster',
+    info: 'Sobald ein Stichwort an fünf Tagen des letzten Jahres vorkommt, vergleicht Nadilo den Mittelwert jedes Signals an diesen Tagen mit dem der übrigen Tage desselben Zeitraums. Genannt werden Unterschiede ab einer halben Standardabweichung. Alles geschieht auf diesem Telefon.',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tage',
+    difference: '{{signal}}: im Schnitt {{tagged}} an diesen Tagen und {{other}} an den übrigen.',
+    alike: 'Ihre Signale waren an diesen Tagen ähnlich wie sonst.',
+    tooFew: 'Für einen Vergleich haben zu wenige Tage Messwerte.',
+    caveat: 'Ein Muster zeigt, was zusammen auftrat, nicht die Ursache.',
+  },
+  tags: {
+    feelingWell: 'Wohlbefinden',
+    tired: 'Müdigkeit',
+    poorSleep: 'Schlechter Schlaf',
+    stress: 'Stress',
+    anxiety: 'Angst',
+    lowMood: 'Gedrückte Stimmung',
+    headache: 'Kopfschmerzen',
+    pain: 'Schmerzen',
+    nausea: 'Übelkeit',
+    digestion: 'Verdauung',
+    dizziness: 'Schwindel',
+    cold: 'Erkältung',
+    fever: 'Fieber',
+    allergy: 'Allergie',
+    palpitations: 'Herzklopfen',
+    breathless: 'Kurzatmigkeit',
+    exercise: 'Sport',
+    alcohol: 'Alkohol',
+    caffeine: 'Koffein',
+    lateMeal: 'Spätes Essen',
+    travel: 'Reise',
+  },
+};

@@ -1,4 +1,71 @@
 import type { journal as english } from '../en/journal';
 import type { Translation } from '../types';
 
-export const journal: Translation<typeof english> = {};
+export const journal: Translation<typeof english> = {
+  count_one: '{{count}} note',
+  count_other: '{{count}} notes',
+  new: 'Écrire',
+  newNote: 'Nouvelle note',
+  note: 'Note',
+  search: 'Rechercher une note',
+  empty: {
+    title: 'Aucune note pour l’instant',
+    line: 'Notez ce que vous ressentez et retrouvez-le à côté des mesures du jour. Vos mots restent sur ce téléphone.',
+  },
+  noMatch: {
+    title: 'Aucune note ne correspond',
+    line: 'Essayez un autre mot ou le nom d’une étiquette.',
+    action: 'Afficher toutes les notes',
+  },
+  text: 'Comment vous sentez-vous ?',
+  textHint: 'Ces mots restent sur ce téléphone. Une IA ne voit que les étiquettes.',
+  tooLong: 'Une note peut contenir {{limit}} caractères. Placez la suite dans une autre note.',
+  date: 'Date',
+  save: 'Enregistrer la note',
+  saved: 'Note enregistrée',
+  tagCard: {
+    label: 'Étiquettes',
+    info: 'Nadilo repère des mots courants dans votre note, sur ce téléphone, et choisit des étiquettes dans une liste fixe. Il ignore ce que vous niez, comme « pas de migraine ». Touchez une étiquette pour la corriger.',
+    none: 'Les étiquettes apparaissent ici au fil de la saisie.',
+    more: 'Ajouter une étiquette',
+  },
+  day: {
+    label: 'Les mesures de ce jour',
+    info: 'Chaque signal est comparé à votre plage habituelle, calculée sur les 28 jours précédant cette date.',
+    none: 'Il n’y a aucune mesure pour ce jour.',
+  },
+  patterns: {
+    label: 'Tendances',
+    info: 'Dès qu’une étiquette figure sur cinq jours de l’année écoulée, Nadilo compare la moyenne de chaque signal ces jours-là à celle des autres jours de la même période. Il indique les écarts d’au moins un demi-écart-type. Tout est calculé sur ce téléphone.',
+    days_one: '{{count}} jour',
+    days_other: '{{count}} jours',
+    difference:
+      '{{signal}} : {{tagged}} en moyenne ces jours-là, contre {{other}} les autres jours.',
+    alike: 'Vos signaux ces jours-là ressemblaient à ceux des autres jours.',
+    tooFew: 'Trop peu de jours ont des mesures à comparer.',
+    caveat: 'Une tendance montre ce qui va ensemble, pas ce qui en est la cause.',
+  },
+  tags: {
+    feelingWell: 'En forme',
+    tired: 'Fatigue',
+    poorSleep: 'Mauvais sommeil',
+    stress: 'Stress',
+    anxiety: 'Anxiété',
+    lowMood: 'Moral bas',
+    headache: 'Mal de tête',
+    pain: 'Douleur',
+    nausea: 'Nausée',
+    digestion: 'Digestion',
+    dizziness: 'Vertiges',
+    cold: 'Rhume ou toux',
+    fever: 'Fièvre',
+    allergy: 'Allergie',
+    palpitations: 'Palpitations',
+    breathless: 'Essoufflement',
+    exercise: 'Sport',
+    alcohol: 'Alcool',
+    caffeine: 'Caféine',
+    lateMeal: 'Repas tardif',
+    travel: 'Voyage',
+  },
+};

@@ -1,4 +1,50 @@
 import type { onboarding as english } from '../en/onboarding';
 import type { Translation } from '../types';
 
-export const onboarding: Translation<typeof english> = {};
+export const onboarding: Translation<typeof english> = {
+  step: '{{total}} में से चरण {{step}}',
+  language: {
+    title: 'Nadilo में आपका स्वागत है',
+    line: 'आपकी सेहत आसान शब्दों में, आपके ही फ़ोन पर। पहले अपनी भाषा चुनें।',
+  },
+  disclaimer: {
+    title: 'शुरू करने से पहले',
+    line: 'Nadilo बदलाव पहचानने और सवाल पूछने में मदद करता है। यह आपके डॉक्टर की जगह नहीं लेता।',
+    accept: 'मुझे स्वीकार है',
+  },
+  health: {
+    title: 'अपना सेहत डेटा जोड़ें',
+    line: 'आपके आँकड़े इसी फ़ोन पर निकाले जाते हैं और उनकी तुलना सिर्फ़ आपके पिछले दिनों से होती है।',
+    note: 'सिर्फ़ पढ़ने की अनुमति। आपके सेहत डेटा में कभी कुछ लिखा नहीं जाता।',
+    steps: {
+      name: 'कदम',
+      line: 'आप कितना चले',
+    },
+    sleepMin: {
+      name: 'नींद',
+      line: 'आप कितनी देर सोए',
+    },
+    restingHr: {
+      name: 'आराम की धड़कन',
+      line: 'आराम के समय आपकी नब्ज़',
+    },
+    hrv: {
+      name: 'HRV',
+      line: 'शरीर कितना उबरा, इसका संकेत',
+    },
+    glucose: {
+      name: 'ग्लूकोज़',
+      line: 'केवल अगर आप इसे मापते हैं',
+    },
+    cycleDay: {
+      name: 'मासिक चक्र',
+      line: 'सुबह के हाल के लिए संदर्भ',
+    },
+  },
+  ai: {
+    title: 'अपना AI जोड़ें',
+    line: 'आपके अपने AI खाते की कुंजी से Nadilo सवालों के जवाब दे सकता है और नतीजे समझा सकता है। जो भेजा जाएगा, वह पहले आपको दिखेगा।',
+    skip: 'अभी छोड़ें',
+    note: 'रोज़ का हाल, जाँचें और हैंडआउट AI के बिना भी काम करते हैं।',
+  },
+};
