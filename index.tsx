@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { Directory, Paths } from 'expo-file-system';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from '@/app/App';
@@ -7,14 +8,26 @@ import { createDatabase } from '@/db/database';
 import { expoCipher } from '@/services/cipher/expoCipher';
 import { systemClock } from '@/services/clock/systemClock';
 import { createExpoDevice } from '@/services/device/expoDevice';
+import { phoneDocuments } from '@/services/documents/phoneDocuments';
 import { createExpoFiles } from '@/services/files/expoFiles';
+import { keepOutOfBackups } from '@/services/files/keepOutOfBackups';
+import { systemLinks } from '@/services/incomingLinks/systemLinks';
+import { withQuickActions } from '@/services/incomingLinks/withQuickActions';
+import { systemJobActivity } from '@/services/jobActivity/systemJobActivity';
+import { createLinkClient } from '@/services/links/linkClient';
 import { createNetInfoNetwork } from '@/services/network/netInfoNetwork';
+import { systemModel } from '@/services/onDeviceModel/systemModel';
+import { createExpoPicker } from '@/services/picker/expoPicker';
+import { expoPrinter } from '@/services/printer/expoPrinter';
 import { createKeychain } from '@/services/secrets/keychain';
 import { systemSharing } from '@/services/sharing/systemSharing';
 import { createExpoSqliteDriver } from '@/services/sqlite/expoSqliteDriver';
+import { systemSurfaces } from '@/services/surfaces/systemSurfaces';
 import type { Services } from '@/services/types';
 
-const files = createExpoFiles(new Directory(Paths.document, 'nadilo'));
+const dataFolder = new Directory(Paths.document, 'nadilo');
+keepOutOfBackups(dataFolder);
+const files = createExpoFiles(dataFolder);
 
 const services: Services = {
   ...createDatabase(createExpoSqliteDriver(files)),
@@ -26,6 +39,14 @@ const services: Services = {
   files,
   cache: createExpoFiles(Paths.cache),
   sharing: systemSharing,
+  picker: createExpoPicker(Paths.cache),
+  documents: phoneDocuments,
+  printer: expoPrinter,
+  links: createLinkClient(Constants.expoConfig?.extra?.linkServiceUrl, fetch),
+  surfaces: systemSurfaces,
+  jobActivity: systemJobActivity,
+  onDeviceModel: systemModel,
+  incomingLinks: withQuickActions(systemLinks),
 };
 const controls = { DatePicker: NativeDatePicker };
 

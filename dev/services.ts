@@ -16,6 +16,10 @@ import {
   openBrowserFiles,
 } from './standIns/browserStorage';
 import { createScenarioClock } from './standIns/clock';
+import { hostDocuments } from './standIns/documents';
+import { devLinks, devPrinter } from './standIns/handouts';
+import { createScenarioPicker } from './standIns/picker';
+import { surfaceStandIns } from './standIns/surfaces';
 
 type Storage = Pick<Services, 'db' | 'dbFile' | 'secrets' | 'files' | 'cache' | 'sharing'>;
 
@@ -50,5 +54,10 @@ export async function createDevServices(): Promise<Services> {
     device: createExpoDevice(),
     network: { isOnline: () => scenario.get().network === 'online', onChange: scenario.onChange },
     cipher: expoCipher,
+    picker: createScenarioPicker(storage.cache),
+    documents: hostDocuments,
+    printer: devPrinter,
+    links: devLinks,
+    ...surfaceStandIns,
   };
 }

@@ -6,26 +6,44 @@ import { timestamp } from '@/workflows/time';
 import { createNodeCipher } from './cipher';
 import { createFakeClock } from './clock';
 import { createFakeDevice } from './device';
+import { createFakeDocuments } from './documents';
 import { createMemoryFiles } from './files';
+import { createFakeIncomingLinks } from './incomingLinks';
+import { createFakeJobActivity } from './jobActivity';
+import { createFakeLinks } from './links';
 import { createFakeNetwork } from './network';
+import { createFakeOnDeviceModel } from './onDeviceModel';
+import { createFakePicker } from './picker';
+import { createFakePrinter } from './printer';
 import { createMemorySecrets } from './secrets';
 import { createFakeSharing } from './sharing';
 import { createMemoryDriver } from './sqlite';
+import { createFakeSurface } from './surface';
 
 /** A phone on which the app has never run. Each fake keeps its controls, for a test to use. */
 export function createFakeServices() {
   const sqlite = createMemoryDriver();
+  const clock = createFakeClock();
+  const cache = createMemoryFiles('cache');
   return {
     ...createDatabase(sqlite),
     sqlite,
-    clock: createFakeClock(),
+    clock,
     device: createFakeDevice(),
     network: createFakeNetwork(),
     cipher: createNodeCipher(),
     secrets: createMemorySecrets(),
     files: createMemoryFiles('files'),
-    cache: createMemoryFiles('cache'),
+    cache,
     sharing: createFakeSharing(),
+    picker: createFakePicker(cache),
+    documents: createFakeDocuments(),
+    printer: createFakePrinter(),
+    links: createFakeLinks(clock),
+    surfaces: [createFakeSurface()],
+    jobActivity: createFakeJobActivity(),
+    onDeviceModel: createFakeOnDeviceModel(),
+    incomingLinks: createFakeIncomingLinks(),
   };
 }
 
