@@ -1,6 +1,9 @@
 import { LabFileError } from '@/domain/labs/refusal';
 import type { Pdf, StoredFile } from '@/services/documents/types';
-import type { Services } from './services';
+import type { Services } from '@/services/types';
+
+/** In `services.cache`. */
+export const DRAWN_PAGES_FOLDER = 'pages';
 
 /** Resolves to null when the user gives up. */
 export type AskPassword = (prompt: { lastWasWrong: boolean }) => Promise<string | null>;

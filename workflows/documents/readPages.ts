@@ -2,8 +2,14 @@ import { toPage } from '@/domain/documents/page';
 import type { Page, TextBox } from '@/domain/documents/types';
 import { LabFileError, MAX_FILE_BYTES, MAX_PAGES } from '@/domain/labs/refusal';
 import type { PageDrawing } from '@/services/documents/types';
-import type { Services } from './services';
-import { refuseAsDamaged, unlockPdf, type AskPassword, type UnlockedPdf } from './pdf';
+import type { Services } from '@/services/types';
+import {
+  DRAWN_PAGES_FOLDER,
+  refuseAsDamaged,
+  unlockPdf,
+  type AskPassword,
+  type UnlockedPdf,
+} from './pdf';
 
 export type ReadingServices = Pick<Services, 'cache' | 'documents'>;
 
@@ -62,7 +68,7 @@ async function recogniseScan(
 ): Promise<TextBox[]> {
   const { cache, documents } = services;
   const jpeg = await documents.drawPdfPage({ store: cache, path }, drawing).catch(refuseAsDamaged);
-  const picture = `${path}.${drawing.page}.jpg`;
+  const picture = `${DRAWN_PAGES_FOLDER}/${path}/scan.jpg`;
   try {
     await cache.write(picture, jpeg);
     return await recognise(services, picture);

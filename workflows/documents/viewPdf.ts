@@ -1,5 +1,6 @@
-import type { Services } from './services';
-import { unlockPdf, type AskPassword } from './pdf';
+import type { StoredFile } from '@/services/documents/types';
+import type { Services } from '@/services/types';
+import { DRAWN_PAGES_FOLDER, unlockPdf, type AskPassword } from './pdf';
 
 /** Sharp on a phone when zoomed in a little. */
 const LONG_SIDE = 2000;
@@ -12,19 +13,18 @@ export interface PdfView {
   close(): Promise<void>;
 }
 
-/** Opens a PDF in `services.files` to be looked at. Gives null when the user gives up on its password. */
+/** Opens a PDF to be looked at. Gives null when the user gives up on its password. */
 export async function viewPdf(
   services: Services,
-  path: string,
+  file: StoredFile,
   askPassword: AskPassword,
 ): Promise<PdfView | null> {
   const { cache, documents } = services;
-  const file = { store: services.files, path };
   const pdf = await unlockPdf(services, file, askPassword);
   if (!pdf) return null;
   await pdf.close();
 
-  const folder = `pages/${path}`;
+  const folder = `${DRAWN_PAGES_FOLDER}/${file.path}`;
   const drawn = new Map<number, Promise<string>>();
   const draw = async (page: number): Promise<string> => {
     const picture = `${folder}/${page}.jpg`;
