@@ -18,13 +18,29 @@ CREATE TABLE `pendingRevocations` (
 	`expiresAt` text
 );
 --> statement-breakpoint
+CREATE TABLE `healthSyncs` (
+	`type` text PRIMARY KEY NOT NULL,
+	`syncedOn` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `hourlySteps` (
+	`date` text PRIMARY KEY NOT NULL,
+	`counts` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `latestGlucose` (
+	`takenAt` text PRIMARY KEY NOT NULL,
+	`value` real NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `metricDaily` (
 	`date` text NOT NULL,
 	`type` text NOT NULL,
 	`value` real NOT NULL,
 	`unit` text NOT NULL,
 	`source` text NOT NULL,
-	PRIMARY KEY(`date`, `type`)
+	`method` text DEFAULT 'standard' NOT NULL,
+	PRIMARY KEY(`date`, `type`, `source`, `method`)
 );
 --> statement-breakpoint
 CREATE TABLE `reads` (

@@ -1,18 +1,36 @@
 import { integer, primaryKey, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import type { Method, MetricType } from '@/domain/health/types';
 
 export const metricDaily = sqliteTable(
   'metricDaily',
   {
     date: text().notNull(),
-    type: text({
-      enum: ['steps', 'sleepMin', 'restingHr', 'hrv', 'glucose', 'cycleDay'],
-    }).notNull(),
+    type: text().$type<MetricType>().notNull(),
     value: real().notNull(),
     unit: text().notNull(),
     source: text().notNull(),
+    method: text().$type<Method>().notNull().default('standard'),
   },
-  (table) => [primaryKey({ columns: [table.date, table.type] })],
+  (table) => [primaryKey({ columns: [table.date, table.type, table.source, table.method] })],
 );
+
+/** Only the days that a read compares with are kept. */
+export const hourlySteps = sqliteTable('hourlySteps', {
+  date: text().primaryKey(),
+  counts: text({ mode: 'json' }).$type<number[]>().notNull(),
+});
+
+/** One row at most. */
+export const latestGlucose = sqliteTable('latestGlucose', {
+  takenAt: text().primaryKey(),
+  value: real().notNull(),
+});
+
+/** The last day on which the health store gave readings of each type. */
+export const healthSyncs = sqliteTable('healthSyncs', {
+  type: text().$type<MetricType>().primaryKey(),
+  syncedOn: text().notNull(),
+});
 
 export const reads = sqliteTable(
   'reads',

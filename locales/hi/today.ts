@@ -1,4 +1,1 @@
-import type { today as english } from '../en/today';
-import type { Translation } from '../types';
-
-export const today: Translation<typeof english> = {};
+export { today } from '../en/today';

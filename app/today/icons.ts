@@ -1,0 +1,17 @@
+import type { IconName } from '@/components/Icon';
+import type { Signal } from '@/domain/health/types';
+import type { ReadKind } from '@/domain/reads/window';
+
+export const SIGNAL_ICONS: Record<Signal, IconName> = {
+  sleepMin: 'moon',
+  hrv: 'pulse',
+  restingHr: 'heart',
+  glucose: 'water',
+  steps: 'footsteps',
+};
+
+export const READ_ICONS: Record<ReadKind, IconName> = {
+  morning: 'sunny',
+  midday: 'partly-sunny',
+  evening: 'moon',
+};
