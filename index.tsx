@@ -11,6 +11,7 @@ import { createExpoDevice } from '@/services/device/expoDevice';
 import { phoneDocuments } from '@/services/documents/phoneDocuments';
 import { createExpoFiles } from '@/services/files/expoFiles';
 import { keepOutOfBackups } from '@/services/files/keepOutOfBackups';
+import { createPhoneHealth } from '@/services/health/phoneHealth';
 import { systemLinks } from '@/services/incomingLinks/systemLinks';
 import { withQuickActions } from '@/services/incomingLinks/withQuickActions';
 import { systemJobActivity } from '@/services/jobActivity/systemJobActivity';
@@ -47,6 +48,7 @@ const services: Services = {
   jobActivity: systemJobActivity,
   onDeviceModel: systemModel,
   incomingLinks: withQuickActions(systemLinks),
+  health: createPhoneHealth(systemClock.zone),
 };
 const controls = { DatePicker: NativeDatePicker };
 

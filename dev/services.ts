@@ -18,6 +18,7 @@ import {
 import { createScenarioClock } from './standIns/clock';
 import { hostDocuments } from './standIns/documents';
 import { devLinks, devPrinter } from './standIns/handouts';
+import { createScenarioHealth } from './standIns/health';
 import { createScenarioPicker } from './standIns/picker';
 import { surfaceStandIns } from './standIns/surfaces';
 
@@ -59,5 +60,6 @@ export async function createDevServices(): Promise<Services> {
     printer: devPrinter,
     links: devLinks,
     ...surfaceStandIns,
+    health: createScenarioHealth(clock),
   };
 }

@@ -4,6 +4,7 @@ import type { Clock } from './clock/types';
 import type { Device } from './device/types';
 import type { Documents } from './documents/types';
 import type { FileStore } from './files/types';
+import type { HealthSource } from './health/types';
 import type { IncomingLinks } from './incomingLinks/types';
 import type { JobActivity } from './jobActivity/types';
 import type { LinkService } from './links/types';
@@ -37,4 +38,5 @@ export interface Services {
   jobActivity: JobActivity;
   onDeviceModel: OnDeviceModel;
   incomingLinks: IncomingLinks;
+  health: HealthSource;
 }

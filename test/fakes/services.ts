@@ -8,6 +8,7 @@ import { createFakeClock } from './clock';
 import { createFakeDevice } from './device';
 import { createFakeDocuments } from './documents';
 import { createMemoryFiles } from './files';
+import { createFakeHealth } from './health';
 import { createFakeIncomingLinks } from './incomingLinks';
 import { createFakeJobActivity } from './jobActivity';
 import { createFakeLinks } from './links';
@@ -44,6 +45,7 @@ export function createFakeServices() {
     jobActivity: createFakeJobActivity(),
     onDeviceModel: createFakeOnDeviceModel(),
     incomingLinks: createFakeIncomingLinks(),
+    health: createFakeHealth(),
   };
 }
 
