@@ -85,6 +85,9 @@ export function colorsFor(scheme: Scheme, accentName: Accent): Colors {
 /** The opacity of the page's glow at the bottom edge. */
 export const GLOW_STRENGTH: Record<Scheme, number> = { light: 0.36, dark: 0.2 };
 
+/** The opacity of a lead card's wash at its top edge. */
+export const WASH_STRENGTH = 0.18;
+
 /** The ground of a tinted button or badge whose text is `color`. */
 export function tint(color: string): string {
   return translucent(color, 0.07);

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { translucent } from '@/theme/colors';
+import { translucent, WASH_STRENGTH } from '@/theme/colors';
 import { radius, space } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 import { CardLabel, type CardLabelProps } from './CardLabel';
@@ -25,7 +25,7 @@ export function Card({ label, icon, info, lead, edge, children }: Props): ReactN
     <Animated.View entering={entrance} style={[styles.card, cardSurface(colors, edgeColor)]}>
       {lead && (
         <LinearGradient
-          colors={[translucent(edgeColor, 0.18), translucent(edgeColor, 0)]}
+          colors={[translucent(edgeColor, WASH_STRENGTH), translucent(edgeColor, 0)]}
           style={styles.wash}
         />
       )}
