@@ -85,11 +85,18 @@ export interface PrintedRow {
   value: string;
   unit?: string;
   range?: string;
+  /** Bounds that the source gives apart from the range's text. A strict one reads ">3" or "<5". */
+  low?: string;
+  high?: string;
   /** The laboratory's own mark, such as "H" or "↓". */
   flag?: string;
   /** The heading above the row, or its specimen cell. It tells urine from blood. */
   section?: string;
   loinc?: string;
+  /** Only Nadilo's own exports have this. It is empty for a name outside the catalogue. */
+  biomarkerId?: string;
+  /** Set where the format fixes it. Otherwise it is inferred. */
+  numberStyle?: NumberStyle;
   /** What the date could be: none, one, or two when the day order is not known. */
   dates: readonly IsoDate[];
   /** What the reader itself doubts. */

@@ -1,0 +1,78 @@
+import { splitRange, writeRange, type RangeParts } from './range';
+import { tidy } from './text';
+import type { PrintedRow } from './types';
+import { isSameUnit, isUnit } from './units/recognise';
+import { splitValue, type ValueParts } from './value';
+
+/** A row with each thing in its own place, wherever it was printed. No number is read yet. */
+export interface SortedCells {
+  row: PrintedRow;
+  name: string;
+  /** Null for a result in words. */
+  value: ValueParts | null;
+  unit: string;
+  range: RangeParts | null;
+  rangeText: string;
+}
+
+const FOOTNOTE_MARKS = /^[*★☆△▲†‡• ]+|[*†‡¹²³⁰-⁹: ]+$/g;
+const PLACEHOLDER = /^(?:[-–—/.]+|n\/?a|null|none)$/i;
+const CALCULATED_NOTE = / ?\(calc\.?\)$/i;
+const NAME_THEN_UNIT = [/^(.+?) ?[([]([^()[\]]+)[)\]]$/, /^(.+?),? (?:(?:in|en) )?(\S+)$/];
+/** Short units are also abbreviations, as in "Magnesium (Mg)", so a name gives up only these. */
+const UNMISTAKABLE_UNIT = /[/%]|^(?:f[lL]|pg|s|sec|mm|mmHg|[µμu]m?[3³])$/;
+
+function cellText(cell = ''): string {
+  const text = tidy(cell);
+  return PLACEHOLDER.test(text) ? '' : text;
+}
+
+/** "Glucose (mg/dL)" is a name and a unit. The unit is empty when the name holds none. */
+export function splitName(printed: string): { name: string; unit: string } {
+  const whole = tidy(printed).replace(FOOTNOTE_MARKS, '');
+  for (const pattern of NAME_THEN_UNIT) {
+    const [, name, unit] = pattern.exec(whole) ?? [];
+    if (name && unit && UNMISTAKABLE_UNIT.test(unit) && isUnit(unit)) return { name, unit };
+  }
+  return { name: whole, unit: /^%|%$/.test(whole) ? '%' : '' };
+}
+
+/** Bounds given on their own count for more than the text, which can still make them strict. */
+function statedRange(row: PrintedRow, inText: RangeParts | null): RangeParts | null {
+  const low = row.low ? splitValue(row.low) : null;
+  const high = row.high ? splitValue(row.high) : null;
+  if (!low && !high) return null;
+  const isSame = (a?: string | null, b?: string): boolean =>
+    a === b || Number(a ?? NaN) === Number(b);
+  return {
+    low: low?.number ?? null,
+    high: high?.number ?? null,
+    lowStrict: low?.comparator === '>' || (!!inText?.lowStrict && isSame(inText.low, low?.number)),
+    highStrict:
+      high?.comparator === '<' || (!!inText?.highStrict && isSame(inText.high, high?.number)),
+    unit: high?.unit || low?.unit || '',
+  };
+}
+
+export function sortCells(row: PrintedRow): SortedCells {
+  const value = splitValue(row.value);
+  const printedRange = cellText(row.range);
+  const inText = splitRange(printedRange);
+  const range = statedRange(row, inText) ?? inText;
+  const rangeUnit = range?.unit ?? '';
+
+  const ownUnit = cellText(row.unit) || value?.unit;
+  const named = ownUnit ? null : splitName(row.name);
+  const unit = (ownUnit || named?.unit || rangeUnit).replace(CALCULATED_NOTE, '');
+  // A range in another unit can't judge the value. Its text is kept, with that unit.
+  const isForeign = isUnit(rangeUnit) && isUnit(unit) && !isSameUnit(rangeUnit, unit);
+  const writtenRange = range ? `${writeRange(range)} ${isForeign ? rangeUnit : ''}`.trim() : '';
+  return {
+    row,
+    name: named?.name ?? tidy(row.name).replace(FOOTNOTE_MARKS, ''),
+    value,
+    unit,
+    range: isForeign ? null : range,
+    rangeText: printedRange || writtenRange,
+  };
+}
