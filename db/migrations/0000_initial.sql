@@ -87,7 +87,8 @@ CREATE TABLE `labResults` (
 	`rangeText` text,
 	`collectedOn` text NOT NULL,
 	`sourceDocId` text,
-	`confirmed` integer NOT NULL
+	`confirmed` integer NOT NULL,
+	`review` text
 );
 --> statement-breakpoint
 CREATE INDEX `labResultsByBiomarker` ON `labResults` (`biomarker`,`confirmed`,`collectedOn`);--> statement-breakpoint

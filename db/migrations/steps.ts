@@ -12,7 +12,7 @@ export const MIGRATIONS: string[][] = [
     "CREATE UNIQUE INDEX `readsByDay` ON `reads` (`date`,`kind`);",
     "CREATE TABLE `notes` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`date` text NOT NULL,\n\t`text` text NOT NULL,\n\t`searchText` text NOT NULL,\n\t`tags` text NOT NULL,\n\t`corrections` text NOT NULL,\n\t`createdAt` text NOT NULL\n);",
     "CREATE INDEX `notesByDate` ON `notes` (`date`,`createdAt`,`id`);",
-    "CREATE TABLE `labResults` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`biomarker` text NOT NULL,\n\t`name` text NOT NULL,\n\t`biomarkerId` text,\n\t`specimen` text NOT NULL,\n\t`value` real,\n\t`decimals` integer NOT NULL,\n\t`comparator` text,\n\t`textValue` text,\n\t`unit` text NOT NULL,\n\t`rangeLow` real,\n\t`rangeHigh` real,\n\t`rangeLowStrict` integer NOT NULL,\n\t`rangeHighStrict` integer NOT NULL,\n\t`rangeText` text,\n\t`collectedOn` text NOT NULL,\n\t`sourceDocId` text,\n\t`confirmed` integer NOT NULL\n);",
+    "CREATE TABLE `labResults` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`biomarker` text NOT NULL,\n\t`name` text NOT NULL,\n\t`biomarkerId` text,\n\t`specimen` text NOT NULL,\n\t`value` real,\n\t`decimals` integer NOT NULL,\n\t`comparator` text,\n\t`textValue` text,\n\t`unit` text NOT NULL,\n\t`rangeLow` real,\n\t`rangeHigh` real,\n\t`rangeLowStrict` integer NOT NULL,\n\t`rangeHighStrict` integer NOT NULL,\n\t`rangeText` text,\n\t`collectedOn` text NOT NULL,\n\t`sourceDocId` text,\n\t`confirmed` integer NOT NULL,\n\t`review` text\n);",
     "CREATE INDEX `labResultsByBiomarker` ON `labResults` (`biomarker`,`confirmed`,`collectedOn`);",
     "CREATE INDEX `labResultsToReview` ON `labResults` (`confirmed`) WHERE confirmed = 0;",
     "CREATE INDEX `labResultsBySource` ON `labResults` (`sourceDocId`);",

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { SPECIMENS } from '@/data/biomarkers/types';
-import { COMPARATORS } from '@/domain/labs/types';
+import { COMPARATORS, type LabCandidate } from '@/domain/labs/types';
 
 export const sourceDocuments = sqliteTable('sourceDocuments', {
   id: text().primaryKey(),
@@ -33,6 +33,8 @@ export const labResults = sqliteTable(
     collectedOn: text().notNull(),
     sourceDocId: text(),
     confirmed: integer({ mode: 'boolean' }).notNull(),
+    /** Why it is not confirmed. */
+    review: text({ mode: 'json' }).$type<Pick<LabCandidate, 'doubts' | 'sourceLine' | 'page'>>(),
   },
   (table) => [
     index('labResultsByBiomarker').on(table.biomarker, table.confirmed, table.collectedOn),

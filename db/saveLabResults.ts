@@ -1,0 +1,19 @@
+import { eq } from 'drizzle-orm';
+import { timelineKey } from '@/domain/labs/identity';
+import type { LabResult } from '@/domain/labs/types';
+import type { Database } from './database';
+import type { StoredResult } from './labResults';
+import { labResults } from './schema/labs';
+import { writesFor, type Write } from './writes';
+
+export function toStoredResult(result: LabResult & Partial<StoredResult>): StoredResult {
+  return { review: null, ...result, biomarker: timelineKey(result) };
+}
+
+export function insertResults(db: Database, results: readonly StoredResult[]): Write[] {
+  return writesFor(results, (rows) => db.insert(labResults).values(rows));
+}
+
+export function updateResult(db: Database, result: StoredResult): Write {
+  return db.update(labResults).set(result).where(eq(labResults.id, result.id));
+}
