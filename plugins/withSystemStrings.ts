@@ -17,20 +17,24 @@ import {
   stringCatalog,
 } from './systemStrings';
 
-/** This folder belongs to the app, the watch app and the complication. */
+/** That folder is in the app, the watch app and the complication, but not in the widgets. */
 const CATALOG_PATH = 'targets/_shared/Localizable.xcstrings';
 const WIDGET_TARGET = 'ExpoWidgetsTarget';
 
 const withStringCatalog: ConfigPlugin = (config) =>
   withXcodeProject(config, (xcode) => {
     writeFileSync(join(xcode.modRequest.projectRoot, CATALOG_PATH), stringCatalog());
-    const [widgets] = IOSConfig.Target.findNativeTargetByName(xcode.modResults, WIDGET_TARGET);
-    xcode.modResults.addBuildPhase(
-      [`../${CATALOG_PATH}`],
-      'PBXResourcesBuildPhase',
-      'Resources',
-      widgets,
-    );
+    const project = xcode.modResults;
+    const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, WIDGET_TARGET);
+    project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
+    const { mainGroup } = project.getFirstProject().firstProject;
+    // Without its type, Xcode would copy the catalog instead of compiling it.
+    const file = project.addFile(`../${CATALOG_PATH}`, mainGroup, {
+      lastKnownFileType: 'text.json.xcstrings',
+    });
+    Object.assign(file, { uuid: project.generateUuid(), target: targetUuid });
+    project.addToPbxBuildFileSection(file);
+    project.addToPbxResourcesBuildPhase(file);
     return xcode;
   });
 

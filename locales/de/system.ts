@@ -1,5 +1,6 @@
 import type { system as english } from '../en/system';
 import type { Translation } from '../types';
+import { common } from './common';
 
 export const system: Translation<typeof english> = {
   permissions: {
@@ -21,7 +22,7 @@ export const system: Translation<typeof english> = {
     widgetDescription: 'Ihr neuester Überblick und Ihre Vitalität.',
     widgetEmpty: 'Öffnen Sie Nadilo für Ihren Überblick',
     watchEmpty: 'Öffnen Sie Nadilo auf Ihrem iPhone',
-    disclaimer: 'Allgemeine Information, kein medizinischer Rat.',
+    notAdvice: common.notAdvice,
     jobChannel: 'KI-Fortschritt',
   },
   siri: {

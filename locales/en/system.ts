@@ -1,3 +1,5 @@
+import { common } from './common';
+
 /**
  * What the system shows for the app, in the phone's language. These go into the native projects,
  * not the bundle. Swift uses the English labels and phrases as its keys, so change both together.
@@ -23,7 +25,7 @@ export const system = {
     widgetDescription: 'Your latest read and Vitality.',
     widgetEmpty: 'Open Nadilo to see your read',
     watchEmpty: 'Open Nadilo on your iPhone',
-    disclaimer: 'General information, not medical advice.',
+    notAdvice: common.notAdvice,
     jobChannel: 'AI progress',
   },
   /** Siri needs the app's name in each. */

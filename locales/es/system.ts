@@ -1,5 +1,6 @@
 import type { system as english } from '../en/system';
 import type { Translation } from '../types';
+import { common } from './common';
 
 export const system: Translation<typeof english> = {
   permissions: {
@@ -20,7 +21,7 @@ export const system: Translation<typeof english> = {
     widgetDescription: 'Tu último resumen y tu Vitalidad.',
     widgetEmpty: 'Abre Nadilo para ver tu resumen',
     watchEmpty: 'Abre Nadilo en tu iPhone',
-    disclaimer: 'Información general, no es consejo médico.',
+    notAdvice: common.notAdvice,
     jobChannel: 'Progreso de la IA',
   },
   siri: {

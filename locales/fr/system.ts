@@ -1,5 +1,6 @@
 import type { system as english } from '../en/system';
 import type { Translation } from '../types';
+import { common } from './common';
 
 export const system: Translation<typeof english> = {
   permissions: {
@@ -21,7 +22,7 @@ export const system: Translation<typeof english> = {
     widgetDescription: 'Votre dernier point et votre Vitalité.',
     widgetEmpty: 'Ouvrez Nadilo pour voir votre point',
     watchEmpty: 'Ouvrez Nadilo sur votre iPhone',
-    disclaimer: 'Information générale, pas un avis médical.',
+    notAdvice: common.notAdvice,
     jobChannel: 'Progression de l’IA',
   },
   siri: {

@@ -1,5 +1,6 @@
 import type { system as english } from '../en/system';
 import type { Translation } from '../types';
+import { common } from './common';
 
 export const system: Translation<typeof english> = {
   permissions: {
@@ -20,7 +21,7 @@ export const system: Translation<typeof english> = {
     widgetDescription: 'आपका ताज़ा हाल और स्फूर्ति।',
     widgetEmpty: 'अपना हाल देखने के लिए Nadilo खोलें',
     watchEmpty: 'अपने iPhone पर Nadilo खोलें',
-    disclaimer: 'सामान्य जानकारी, चिकित्सा सलाह नहीं।',
+    notAdvice: common.notAdvice,
     jobChannel: 'AI की प्रगति',
   },
   siri: {

@@ -1,5 +1,6 @@
 import type { system as english } from '../en/system';
 import type { Translation } from '../types';
+import { common } from './common';
 
 export const system: Translation<typeof english> = {
   permissions: {
@@ -18,7 +19,7 @@ export const system: Translation<typeof english> = {
     widgetDescription: '你的最新简报和活力。',
     widgetEmpty: '打开 Nadilo 查看简报',
     watchEmpty: '请在 iPhone 上打开 Nadilo',
-    disclaimer: '仅为一般信息，并非医疗建议。',
+    notAdvice: common.notAdvice,
     jobChannel: 'AI 进度',
   },
   siri: {

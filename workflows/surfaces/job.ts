@@ -1,7 +1,8 @@
 import { JOB_STAGES, type JobStage, type JobStatus } from '@/domain/surfaces/job';
 import type { Language } from '@/domain/language';
 import { translatorFor } from '@/locales/translator';
-import type { JobActivity, ShownJob } from '@/services/jobActivity/types';
+import type { ShownJob } from '@/services/jobActivity/types';
+import type { Services } from '@/services/types';
 
 /** Neither call waits or throws, so the activity can't slow or break the job that it shows. */
 export interface Job {
@@ -20,7 +21,7 @@ function statusAt(stage: JobStage, language: Language): JobStatus {
 }
 
 /** Shows an AI job outside the app, starting at Redacting. */
-export function startJob({ jobActivity }: { jobActivity: JobActivity }, language: Language): Job {
+export function startJob({ jobActivity }: Services, language: Language): Job {
   const shown = jobActivity.show(statusAt('redacting', language));
   let lastStep: Promise<unknown> = shown.catch(() => undefined);
   let over = false;
