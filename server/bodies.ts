@@ -1,7 +1,7 @@
 import { HTTPException } from 'hono/http-exception';
 
 const MIB = 1024 * 1024;
-export const MAX_BODY_BYTES = 2 * MIB;
+const MAX_BODY_BYTES = 2 * MIB;
 /** What all the uploads under way may hold between them, which bounds the process's memory. */
 const MAX_HELD_BYTES = 32 * MIB;
 

@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import type { Browser } from 'playwright-core';
 import type { Paper } from '@/domain/settings';
-import { createHandoutRoutes } from '@/server/handoutRoutes';
+import { createApp } from '@/server/app';
 import { launchChromium } from './chromium';
 import { printInChromium } from './chromiumPrinter';
 import { createMemoryStore } from './memoryStore';
@@ -15,9 +15,6 @@ export function createHandoutHost(): Hono {
     browser ??= launchChromium();
     return c.body(await printInChromium(await browser, html, paper));
   });
-  host.route(
-    '/',
-    createHandoutRoutes(createMemoryStore(), () => new Date()),
-  );
+  host.route('/', createApp({ store: createMemoryStore(), log: () => undefined }));
   return host;
 }
