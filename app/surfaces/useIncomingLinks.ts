@@ -20,7 +20,7 @@ export function useIncomingLinks(navigator: Navigator): void {
       const destination = destinationOf(incomingLinks.waiting() ?? '');
       if (!destination || !navigator.isReady()) return;
       const { name, params } = ROUTES[destination];
-      if (!navigator.getRootState().routeNames.includes(name)) return;
+      if (!navigator.getRootState()?.routeNames.includes(name)) return;
 
       incomingLinks.clear();
       // React Navigation acts only once on the same params object.
