@@ -1,3 +1,70 @@
+CREATE TABLE `aiQueue` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`approvedAt` text NOT NULL,
+	`recipient` text NOT NULL,
+	`heldBy` text,
+	`inputIds` text NOT NULL,
+	`job` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `aiQueue_id_unique` ON `aiQueue` (`id`);--> statement-breakpoint
+CREATE TABLE `aiState` (
+	`id` text PRIMARY KEY NOT NULL,
+	`model` text NOT NULL,
+	`status` text NOT NULL,
+	`pause` text,
+	`resetsAt` text,
+	`lastCheckedAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `conversations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`draft` text NOT NULL,
+	`createdAt` text NOT NULL,
+	`updatedAt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `conversationsByTime` ON `conversations` (`updatedAt`,`id`);--> statement-breakpoint
+CREATE TABLE `messages` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`conversationId` text NOT NULL,
+	`role` text NOT NULL,
+	`text` text NOT NULL,
+	`redactedSent` text,
+	`createdAt` text NOT NULL,
+	`sources` text DEFAULT '[]' NOT NULL,
+	`explained` text DEFAULT '[]' NOT NULL,
+	`followUps` text DEFAULT '[]' NOT NULL,
+	`stopped` integer DEFAULT false NOT NULL,
+	`inputIds` text NOT NULL,
+	`withdrawn` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `messages_id_unique` ON `messages` (`id`);--> statement-breakpoint
+CREATE INDEX `messagesInOrder` ON `messages` (`conversationId`,`sequence`);--> statement-breakpoint
+CREATE TABLE `readProse` (
+	`readId` text PRIMARY KEY NOT NULL,
+	`fingerprint` text NOT NULL,
+	`text` text NOT NULL,
+	`writer` text NOT NULL,
+	`sources` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sentLog` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`sentAt` text NOT NULL,
+	`kind` text NOT NULL,
+	`recipient` text NOT NULL,
+	`model` text NOT NULL,
+	`inputIds` text NOT NULL,
+	`prompt` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sentLog_id_unique` ON `sentLog` (`id`);--> statement-breakpoint
 CREATE TABLE `handouts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`prepDocId` text NOT NULL,

@@ -1,6 +1,17 @@
 // Written by `npm run db:generate`.
 export const MIGRATIONS: string[][] = [
   [
+    "CREATE TABLE `aiQueue` (\n\t`sequence` integer PRIMARY KEY NOT NULL,\n\t`id` text NOT NULL,\n\t`approvedAt` text NOT NULL,\n\t`recipient` text NOT NULL,\n\t`heldBy` text,\n\t`inputIds` text NOT NULL,\n\t`job` text NOT NULL\n);",
+    "CREATE UNIQUE INDEX `aiQueue_id_unique` ON `aiQueue` (`id`);",
+    "CREATE TABLE `aiState` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`model` text NOT NULL,\n\t`status` text NOT NULL,\n\t`pause` text,\n\t`resetsAt` text,\n\t`lastCheckedAt` text NOT NULL\n);",
+    "CREATE TABLE `conversations` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`title` text NOT NULL,\n\t`draft` text NOT NULL,\n\t`createdAt` text NOT NULL,\n\t`updatedAt` text NOT NULL\n);",
+    "CREATE INDEX `conversationsByTime` ON `conversations` (`updatedAt`,`id`);",
+    "CREATE TABLE `messages` (\n\t`sequence` integer PRIMARY KEY NOT NULL,\n\t`id` text NOT NULL,\n\t`conversationId` text NOT NULL,\n\t`role` text NOT NULL,\n\t`text` text NOT NULL,\n\t`redactedSent` text,\n\t`createdAt` text NOT NULL,\n\t`sources` text DEFAULT '[]' NOT NULL,\n\t`explained` text DEFAULT '[]' NOT NULL,\n\t`followUps` text DEFAULT '[]' NOT NULL,\n\t`stopped` integer DEFAULT false NOT NULL,\n\t`inputIds` text NOT NULL,\n\t`withdrawn` integer DEFAULT false NOT NULL\n);",
+    "CREATE UNIQUE INDEX `messages_id_unique` ON `messages` (`id`);",
+    "CREATE INDEX `messagesInOrder` ON `messages` (`conversationId`,`sequence`);",
+    "CREATE TABLE `readProse` (\n\t`readId` text PRIMARY KEY NOT NULL,\n\t`fingerprint` text NOT NULL,\n\t`text` text NOT NULL,\n\t`writer` text NOT NULL,\n\t`sources` text NOT NULL\n);",
+    "CREATE TABLE `sentLog` (\n\t`sequence` integer PRIMARY KEY NOT NULL,\n\t`id` text NOT NULL,\n\t`sentAt` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`recipient` text NOT NULL,\n\t`model` text NOT NULL,\n\t`inputIds` text NOT NULL,\n\t`prompt` text NOT NULL\n);",
+    "CREATE UNIQUE INDEX `sentLog_id_unique` ON `sentLog` (`id`);",
     "CREATE TABLE `handouts` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`prepDocId` text NOT NULL,\n\t`inputIds` text NOT NULL,\n\t`choices` text NOT NULL,\n\t`page` text,\n\t`pdfPath` text,\n\t`ownerToken` text,\n\t`linkUrl` text,\n\t`linkExpiresAt` text,\n\t`linkedPdfPath` text,\n\t`revoked` integer DEFAULT false NOT NULL\n);",
     "CREATE UNIQUE INDEX `handouts_prepDocId_unique` ON `handouts` (`prepDocId`);",
     "CREATE TABLE `pendingRevocations` (\n\t`ownerToken` text PRIMARY KEY NOT NULL,\n\t`expiresAt` text\n);",
