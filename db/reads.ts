@@ -10,6 +10,11 @@ export async function saveRead(db: Database, row: typeof reads.$inferInsert): Pr
   await db.insert(reads).values(row).onConflictDoUpdate({ target: reads.id, set: changes });
 }
 
+export async function readDailyRead(db: Database, id: string): Promise<Read | null> {
+  const [row] = await db.select({ inputs: reads.inputs }).from(reads).where(eq(reads.id, id));
+  return row ? (row.inputs as Read) : null;
+}
+
 /** Newest first. */
 export async function readDailyReads(db: Database, from: IsoDate, to: IsoDate): Promise<Read[]> {
   const rows = await db

@@ -9,14 +9,13 @@ import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { loadDaySignals } from '@/workflows/reads/signalDays';
 import { SignalRow } from './SignalRow';
-import { useToday } from '@/hooks/useClock';
 
 /** The rows of a card: each signal recorded on a day, against its usual range. */
 export function DaySignals({ date }: { date: IsoDate }): ReactNode {
   const services = useServices();
   const { t } = useWording();
   const signals = useStored({
-    key: ['daySignals', date, useToday()],
+    key: ['daySignals', date],
     tables: [metricDaily],
     load: () => loadDaySignals(services, date),
   });
@@ -27,7 +26,11 @@ export function DaySignals({ date }: { date: IsoDate }): ReactNode {
   return (
     <Rows>
       {recorded.map((reading) => (
-        <SignalRow key={reading.type} reading={reading} date={reading.date} />
+        <SignalRow
+          key={reading.type}
+          title={t(`reads.signals.${reading.type}`)}
+          reading={reading}
+        />
       ))}
     </Rows>
   );

@@ -1,48 +1,67 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/cards/Row';
+import { Touchable } from '@/components/buttons/Touchable';
 import { Figure } from '@/components/Figure';
-import type { IsoDate } from '@/domain/calendar';
-import { BASELINE_MIN_DAYS } from '@/domain/reads/baseline';
+import { Icon } from '@/components/Icon';
+import { Inline } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { isJudged, type SignalReading } from '@/domain/reads/signals';
-import { hourText, readingFigures, signalName } from '@/workflows/reads/signalWords';
+import { space, TOUCH_TARGET } from '@/theme/layout';
+import { readingFigures, whyNotJudged } from '@/workflows/reads/signalWords';
 import { PositionBadge } from './PositionBadge';
 import { useSignalWording } from './useSignalWording';
 
 interface Props {
+  title: string;
   reading: SignalReading;
-  /** The day that the list is about. A reading from the day before says so. */
-  date: IsoDate;
+  note?: string;
   onPress?: () => void;
 }
 
-export function SignalRow({ reading, date, onPress }: Props): ReactNode {
+/** A value with its usual range and where it falls, or why it was not judged. */
+export function SignalRow({ title, reading, note, onPress }: Props): ReactNode {
   const wording = useSignalWording();
-  const { t } = wording;
   const { value, unit, range } = readingFigures(wording, reading);
-  const lines = [
-    reading.date < date && t('today.inputs.yesterday'),
-    reading.byHour && t('today.inputs.byTime', { time: hourText(wording, reading.byHour) }),
-    !isJudged(reading) &&
-      t(`today.inputs.${reading.status}`, {
-        days: reading.baselineDays,
-        needed: BASELINE_MIN_DAYS,
-      }),
-    range && t('reads.usually', { range }),
-  ];
+  const content = (
+    <View style={styles.lines}>
+      <Inline style={styles.line}>
+        <Text variant="rowTitle">{title}</Text>
+        {reading.value !== null && <Figure value={value} unit={unit} />}
+      </Inline>
+      <Inline style={styles.line}>
+        {range !== null && <Text variant="hint">{wording.t('reads.usually', { range })}</Text>}
+        {isJudged(reading) ? (
+          <PositionBadge signal={reading} />
+        ) : (
+          <Text variant="hint">{whyNotJudged(wording, reading)}</Text>
+        )}
+      </Inline>
+      {note ? <Text variant="hint">{note}</Text> : null}
+    </View>
+  );
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
   return (
-    <Row
-      title={signalName(wording, reading.type)}
-      subtitle={lines.filter(Boolean).join('\n')}
-      onPress={onPress}
-      right={
-        <View style={styles.value}>
-          {value !== null && <Figure value={value} unit={unit} />}
-          {isJudged(reading) && <PositionBadge signal={reading} />}
-        </View>
-      }
-    />
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+      <Icon name="chevron-forward" size={16} tone="muted" />
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ value: { alignItems: 'flex-end', maxWidth: '50%' } });
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: 10,
+  },
+  lines: { flex: 1 },
+  line: { justifyContent: 'space-between' },
+});

@@ -15,3 +15,7 @@ export const READ_ICONS: Record<ReadKind, IconName> = {
   midday: 'partly-sunny',
   evening: 'moon',
 };
+
+export function arrowOf({ z }: { z: number }): IconName {
+  return z < 0 ? 'arrow-down' : 'arrow-up';
+}

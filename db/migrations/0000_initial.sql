@@ -107,6 +107,7 @@ CREATE TABLE `metricDaily` (
 	`unit` text NOT NULL,
 	`source` text NOT NULL,
 	`method` text DEFAULT 'standard' NOT NULL,
+	`partial` integer DEFAULT false NOT NULL,
 	PRIMARY KEY(`date`, `type`, `source`, `method`)
 );
 --> statement-breakpoint

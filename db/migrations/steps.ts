@@ -18,7 +18,7 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `healthSyncs` (\n\t`type` text PRIMARY KEY NOT NULL,\n\t`syncedOn` text NOT NULL\n);",
     "CREATE TABLE `hourlySteps` (\n\t`date` text PRIMARY KEY NOT NULL,\n\t`counts` text NOT NULL\n);",
     "CREATE TABLE `latestGlucose` (\n\t`takenAt` text PRIMARY KEY NOT NULL,\n\t`value` real NOT NULL\n);",
-    "CREATE TABLE `metricDaily` (\n\t`date` text NOT NULL,\n\t`type` text NOT NULL,\n\t`value` real NOT NULL,\n\t`unit` text NOT NULL,\n\t`source` text NOT NULL,\n\t`method` text DEFAULT 'standard' NOT NULL,\n\tPRIMARY KEY(`date`, `type`, `source`, `method`)\n);",
+    "CREATE TABLE `metricDaily` (\n\t`date` text NOT NULL,\n\t`type` text NOT NULL,\n\t`value` real NOT NULL,\n\t`unit` text NOT NULL,\n\t`source` text NOT NULL,\n\t`method` text DEFAULT 'standard' NOT NULL,\n\t`partial` integer DEFAULT false NOT NULL,\n\tPRIMARY KEY(`date`, `type`, `source`, `method`)\n);",
     "CREATE TABLE `reads` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`date` text NOT NULL,\n\t`kind` text NOT NULL,\n\t`createdAt` text NOT NULL,\n\t`headline` text NOT NULL,\n\t`body` text NOT NULL,\n\t`vitalityIn` integer NOT NULL,\n\t`vitalityTotal` integer NOT NULL,\n\t`inputs` text NOT NULL,\n\t`aiGenerated` integer NOT NULL,\n\t`writer` text NOT NULL\n);",
     "CREATE UNIQUE INDEX `readsByDay` ON `reads` (`date`,`kind`);",
     "CREATE TABLE `notes` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`date` text NOT NULL,\n\t`text` text NOT NULL,\n\t`searchText` text NOT NULL,\n\t`tags` text NOT NULL,\n\t`corrections` text NOT NULL,\n\t`createdAt` text NOT NULL\n);",

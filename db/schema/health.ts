@@ -10,6 +10,7 @@ export const metricDaily = sqliteTable(
     unit: text().notNull(),
     source: text().notNull(),
     method: text().$type<Method>().notNull().default('standard'),
+    partial: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.date, table.type, table.source, table.method] })],
 );

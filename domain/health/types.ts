@@ -34,11 +34,13 @@ export interface MetricDaily extends DayValue {
   type: MetricType;
   unit: string;
   method: Method;
+  /** Steps or glucose that were last read before their day was over. */
+  partial: boolean;
 }
 
 export interface HourlySteps {
   date: IsoDate;
-  /** 24 counts, one for each hour on the clock. */
+  /** A count for each hour on the clock from midnight. Once stored, only the hours that were over. */
   counts: number[];
 }
 
@@ -53,7 +55,11 @@ export function toMetricDaily(
   day: DayValue,
   method: Method = 'standard',
 ): MetricDaily {
-  return { ...day, type, unit: STORED_UNITS[type], method };
+  return { ...day, type, unit: STORED_UNITS[type], method, partial: false };
+}
+
+export function buildsOverDay(type: MetricType): type is 'steps' | 'glucose' {
+  return type === 'steps' || type === 'glucose';
 }
 
 /** A zero means that the device was not worn. */

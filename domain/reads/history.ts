@@ -1,11 +1,13 @@
 import { dayNumber } from '@/domain/calendar';
 import { groupBy } from '@/domain/collections';
-import type { MetricDaily, MetricType, Method } from '@/domain/health/types';
+import { SIGNALS, type MetricDaily, type Method, type Signal } from '@/domain/health/types';
 
-/** Values that can be compared with one another, by day number. */
+/** Values that can be compared with one another. */
 export interface Series {
-  type: MetricType;
+  name: string;
+  type: Signal;
   method: Method;
+  /** By day number. */
   days: Map<number, MetricDaily>;
 }
 
@@ -20,27 +22,31 @@ export function seriesName({
   return type === 'hrv' || type === 'restingHr' ? `${type} ${source} ${method}` : type;
 }
 
-/** In order of name, so that a choice between equals falls the same way every day. */
-export function historyOf(rows: readonly MetricDaily[]): History {
-  return [...groupBy(rows, seriesName)]
-    .sort(([one], [other]) => (one < other ? -1 : 1))
-    .flatMap(([, days]) => (days[0] ? seriesOf(days[0].type, days) : []));
-}
-
-export function seriesOf(type: MetricType, rows: readonly MetricDaily[]): Series {
+export function seriesOf(type: Signal, rows: readonly MetricDaily[]): Series {
+  const [first] = rows;
   return {
+    name: first ? seriesName(first) : type,
     type,
-    method: rows[0]?.method ?? 'standard',
+    method: first?.method ?? 'standard',
     days: new Map(rows.map((row) => [dayNumber(row.date), row])),
   };
 }
 
-/** The rows from one day number to another, both included. A missing day has none. */
-export function rowsBetween(series: Series, first: number, last: number): MetricDaily[] {
+/** In order of name, so that a choice between equals falls the same way every day. */
+export function historyOf(rows: readonly MetricDaily[]): History {
+  const byType = groupBy(rows, ({ type }) => type);
+  return SIGNALS.flatMap((type) => {
+    const bySeries = groupBy(byType.get(type) ?? [], seriesName);
+    return [...bySeries.values()].map((days) => seriesOf(type, days));
+  }).sort((one, other) => (one.name < other.name ? -1 : 1));
+}
+
+/** From one day number to another, both included. A missing day has no row. */
+export function wholeDaysBetween(series: Series, first: number, last: number): MetricDaily[] {
   const rows = [];
   for (let day = first; day <= last; day += 1) {
     const row = series.days.get(day);
-    if (row) rows.push(row);
+    if (row && !row.partial) rows.push(row);
   }
   return rows;
 }

@@ -5,11 +5,10 @@ import {
   toMetricDaily,
   type HourlySteps,
   type MetricDaily,
-  type Signal,
 } from '@/domain/health/types';
 import { mean, sum } from '@/domain/statistics';
 import { BASELINE_WINDOW_DAYS } from './baseline';
-import { historyOf, rowsBetween, seriesOf, valuesOf, type History } from './history';
+import { historyOf, wholeDaysBetween, seriesOf, valuesOf, type History } from './history';
 import {
   isInside,
   isJudged,
@@ -55,23 +54,38 @@ export function readId(date: IsoDate, kind: ReadKind | 'ninetyDay'): string {
   return `${date}-${kind}`;
 }
 
-function judgeSteps(history: History, hourly: HourlySteps[], window: ReadWindow): SignalReading {
-  const { date, kind, hour } = window;
-  const wholeDay = judgeSignal(history, 'steps', date);
-  const yesterday = judgeSignal(history, 'steps', addDays(date, -1));
-  if (hour === null) return wholeDay;
-  if (kind === 'morning') return yesterday;
-
-  const totalsByHour = hourly
-    .map((day) => ({ date: day.date, value: sum(day.counts.slice(0, hour)) }))
+/** Today's steps against other days' by the same hour, as far as today's hours have been read. */
+function judgePace(
+  hourly: HourlySteps[],
+  { date, hour }: ReadWindow,
+  source: string,
+): SignalReading {
+  const hoursRead = hourly.find((day) => day.date === date)?.counts.length ?? 0;
+  const byHour = Math.min(hour ?? hoursRead, hoursRead);
+  const totals = hourly
+    .filter(({ counts }) => counts.length >= byHour)
+    .map((day) => ({ date: day.date, value: sum(day.counts.slice(0, byHour)), source }))
     .filter(isReading)
-    .map((total) => toMetricDaily('steps', { ...total, source: wholeDay.source }));
-  const soFar = judgeSeries(seriesOf('steps', totalsByHour), 'steps', date);
-  return isJudged(soFar) ? { ...soFar, byHour: hour } : yesterday;
+    .map((total) => toMetricDaily('steps', total));
+  return { ...judgeSeries(seriesOf('steps', totals), date), byHour };
 }
 
-function judgedDate(type: Signal, { date, kind }: ReadWindow): IsoDate {
-  return type === 'glucose' && kind !== 'evening' ? addDays(date, -1) : date;
+function judgeSteps(history: History, hourly: HourlySteps[], window: ReadWindow): SignalReading {
+  const wholeDay = judgeSignal(history, 'steps', window.date);
+  if (window.hour === null) return wholeDay;
+
+  const pace = judgePace(hourly, window, wholeDay.source);
+  if (window.kind !== 'morning' && isJudged(pace)) return pace;
+  return judgeSignal(history, 'steps', addDays(window.date, -1));
+}
+
+function judgeGlucose(rows: MetricDaily[], { date, kind }: ReadWindow): SignalReading {
+  // By the evening, the mean so far stands for the day's.
+  const days = rows
+    .filter(({ type }) => type === 'glucose')
+    .map((day) => (day.date === date ? { ...day, partial: false } : day));
+  const judgedDate = kind === 'evening' ? date : addDays(date, -1);
+  return judgeSeries(seriesOf('glucose', days), judgedDate);
 }
 
 function furthestFromUsual(judged: JudgedSignal[]): JudgedSignal | null {
@@ -92,7 +106,7 @@ function runDays(history: History, lead: JudgedSignal): number {
 function weekSleep(history: History, date: IsoDate): number | null {
   const sleep = history.find(({ type }) => type === 'sleepMin');
   const day = dayNumber(date);
-  const nights = sleep ? rowsBetween(sleep, day - WEEK_DAYS + 1, day) : [];
+  const nights = sleep ? wholeDaysBetween(sleep, day - WEEK_DAYS + 1, day) : [];
   return nights.length < MIN_NIGHTS_IN_WEEK ? null : mean(valuesOf(nights));
 }
 
@@ -104,11 +118,11 @@ function stateOf(history: History, signals: SignalReading[]): ReadState {
 
 export function computeRead(window: ReadWindow, rows: MetricDaily[], hourly: HourlySteps[]): Read {
   const history = historyOf(rows);
-  const signals = SIGNALS.map((type) =>
-    type === 'steps'
-      ? judgeSteps(history, hourly, window)
-      : judgeSignal(history, type, judgedDate(type, window)),
-  );
+  const signals = SIGNALS.map((type) => {
+    if (type === 'steps') return judgeSteps(history, hourly, window);
+    if (type === 'glucose') return judgeGlucose(rows, window);
+    return judgeSignal(history, type, window.date);
+  });
   const judged = signals.filter(isJudged);
   const lead = furthestFromUsual(judged);
   const { value, baseline } = judgeSignal(history, 'steps', window.date);

@@ -8,7 +8,7 @@ import {
   type Baseline,
   type Position,
 } from './baseline';
-import { rowsBetween, seriesOf, valuesOf, type History, type Series } from './history';
+import { wholeDaysBetween, seriesOf, valuesOf, type History, type Series } from './history';
 
 interface Reading {
   type: Signal;
@@ -32,8 +32,8 @@ export interface JudgedSignal extends Reading {
 }
 
 /** Its status says why it does not count. */
-interface UnjudgedSignal extends Reading {
-  status: 'notTracked' | 'noBaseline' | 'noValue' | 'dayNotOver';
+export interface UnjudgedSignal extends Reading {
+  status: 'notTracked' | 'noBaseline' | 'noValue' | 'partial';
   value: number | null;
   baseline: Baseline | null;
 }
@@ -52,17 +52,14 @@ export const isJudged = (reading: SignalReading): reading is JudgedSignal =>
 
 export const isInside = ({ position }: JudgedSignal): boolean => position === 'inside';
 
-/** Part of a day's steps or glucose can't be compared with whole days. */
-export const buildsOverDay = (type: Signal): boolean => type === 'steps' || type === 'glucose';
-
-export function judgeSeries(series: Series, type: Signal, date: IsoDate): SignalReading {
+export function judgeSeries(series: Series, date: IsoDate): SignalReading {
   const day = dayNumber(date);
   const row = series.days.get(day);
-  const earlier = rowsBetween(series, day - BASELINE_WINDOW_DAYS, day - 1);
+  const earlier = wholeDaysBetween(series, day - BASELINE_WINDOW_DAYS, day - 1);
   const baseline = baselineOf(valuesOf(earlier));
   const latest = row ?? earlier.at(-1);
   const reading = {
-    type,
+    type: series.type,
     date,
     byHour: null,
     source: latest?.source ?? '',
@@ -75,6 +72,7 @@ export function judgeSeries(series: Series, type: Signal, date: IsoDate): Signal
   if (!latest) return { ...reading, status: 'notTracked' };
   if (!baseline) return { ...reading, status: 'noBaseline' };
   if (!row) return { ...reading, status: 'noValue' };
+  if (row.partial) return { ...reading, status: 'partial' };
   const z = zScore(row.value, baseline);
   return { ...reading, status: 'judged', value: row.value, baseline, z, position: positionOf(z) };
 }
@@ -99,16 +97,10 @@ function preferred(one: SignalReading, other: SignalReading): SignalReading {
 /** A day's value against the baseline of the same source. */
 export function judgeSignal(history: History, type: Signal, date: IsoDate): SignalReading {
   return [seriesOf(type, []), ...history.filter((series) => series.type === type)]
-    .map((series) => judgeSeries(series, type, date))
+    .map((series) => judgeSeries(series, date))
     .reduce(preferred);
 }
 
-/** Every signal of a whole day. Today's steps and glucose are shown but not yet judged. */
-export function judgeDay(history: History, date: IsoDate, today: IsoDate): SignalReading[] {
-  return SIGNALS.map((type) => {
-    const reading = judgeSignal(history, type, date);
-    if (date < today || !buildsOverDay(type) || !isJudged(reading)) return reading;
-    const { z, position, ...unjudged } = reading;
-    return { ...unjudged, status: 'dayNotOver' };
-  });
+export function judgeDay(history: History, date: IsoDate): SignalReading[] {
+  return SIGNALS.map((type) => judgeSignal(history, type, date));
 }

@@ -1,7 +1,7 @@
 import { dayNumber, type IsoDate } from '@/domain/calendar';
 import { SIGNALS, type Signal } from '@/domain/health/types';
 import { BASELINE_WINDOW_DAYS, baselineOf, zScore, type Baseline } from './baseline';
-import { rowsBetween, valuesOf, type History, type Series } from './history';
+import { wholeDaysBetween, valuesOf, type History, type Series } from './history';
 
 export const LOOK_DAYS = 90;
 export const LOOK_REFRESH_DAYS = 7;
@@ -34,12 +34,14 @@ function changeBetween(first: Baseline, last: Baseline): Change {
   return { from: first.mean, to: last.mean, z, direction: Math.abs(z) < 1 ? 'steady' : way };
 }
 
-function trendOf(series: Series, type: Signal, from: number, to: number): Trend {
-  const first = baselineOf(valuesOf(rowsBetween(series, from, from + BASELINE_WINDOW_DAYS - 1)));
-  const last = baselineOf(valuesOf(rowsBetween(series, to - BASELINE_WINDOW_DAYS + 1, to)));
+function trendOf(series: Series, from: number, to: number): Trend {
+  const first = baselineOf(
+    valuesOf(wholeDaysBetween(series, from, from + BASELINE_WINDOW_DAYS - 1)),
+  );
+  const last = baselineOf(valuesOf(wholeDaysBetween(series, to - BASELINE_WINDOW_DAYS + 1, to)));
   return {
-    type,
-    points: rowsBetween(series, from, to).map(({ date, value }) => ({ date, value })),
+    type: series.type,
+    points: wholeDaysBetween(series, from, to).map(({ date, value }) => ({ date, value })),
     baseline: last,
     change: first && last && changeBetween(first, last),
   };
@@ -55,7 +57,7 @@ export function trendsOf(history: History, from: IsoDate, to: IsoDate): Trend[] 
   const fullestFirst = [...history].sort((one, other) => weightOf(other) - weightOf(one));
   return SIGNALS.flatMap((type) => {
     const series = fullestFirst.find((candidate) => candidate.type === type);
-    return series ? trendOf(series, type, dayNumber(from), dayNumber(to)) : [];
+    return series ? trendOf(series, dayNumber(from), dayNumber(to)) : [];
   });
 }
 

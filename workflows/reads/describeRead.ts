@@ -1,3 +1,4 @@
+import { buildsOverDay, type Signal } from '@/domain/health/types';
 import { BASELINE_MIN_DAYS } from '@/domain/reads/baseline';
 import { LONGEST_RUN_DAYS, type Read } from '@/domain/reads/read';
 import { isInside, isJudged, type JudgedSignal } from '@/domain/reads/signals';
@@ -15,7 +16,7 @@ export interface ReadWords {
 /** A sentence of a read's body, or null when it has nothing to say. */
 type Sentence = (wording: SignalWording, read: Read) => string | null;
 
-function findJudged(read: Read, type: JudgedSignal['type']): JudgedSignal | undefined {
+function findJudged(read: Read, type: Signal): JudgedSignal | undefined {
   return read.signals.filter(isJudged).find((signal) => signal.type === type);
 }
 
@@ -24,7 +25,7 @@ function statement({ t }: SignalWording, read: Read, signal: JudgedSignal): stri
   const { type, date, byHour } = signal;
   const position = t(`reads.positions.${signal.position}`);
   if (byHour !== null) return t('reads.statements.stepsSoFar', { position });
-  if (date < read.date && (type === 'steps' || type === 'glucose')) {
+  if (date < read.date && buildsOverDay(type)) {
     return t(`reads.statements.${type}Yesterday`, { position });
   }
   return t(`reads.statements.${type}`, { position });

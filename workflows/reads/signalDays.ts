@@ -4,7 +4,6 @@ import { BASELINE_WINDOW_DAYS } from '@/domain/reads/baseline';
 import { historyOf, type History } from '@/domain/reads/history';
 import { judgeDay, type SignalDay, type SignalReading } from '@/domain/reads/signals';
 import type { Services } from '@/services/types';
-import { today } from '@/workflows/time';
 
 /** All that it takes to judge each day from `from` to `to`. */
 export async function loadHistory({ db }: Services, from: IsoDate, to: IsoDate): Promise<History> {
@@ -13,7 +12,7 @@ export async function loadHistory({ db }: Services, from: IsoDate, to: IsoDate):
 
 /** Every signal of one whole day against its usual range. */
 export async function loadDaySignals(services: Services, date: IsoDate): Promise<SignalReading[]> {
-  return judgeDay(await loadHistory(services, date, date), date, today(services));
+  return judgeDay(await loadHistory(services, date, date), date);
 }
 
 /** The same for each day of a span, oldest first, in one query. */
@@ -23,6 +22,5 @@ export async function loadSignalDays(
   to: IsoDate,
 ): Promise<SignalDay[]> {
   const history = await loadHistory(services, from, to);
-  const currentDate = today(services);
-  return eachDay(from, to).map((date) => ({ date, signals: judgeDay(history, date, currentDate) }));
+  return eachDay(from, to).map((date) => ({ date, signals: judgeDay(history, date) }));
 }

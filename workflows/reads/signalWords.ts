@@ -1,13 +1,22 @@
+import type { IsoDate } from '@/domain/calendar';
 import { glucoseIn } from '@/domain/health/glucose';
 import type { Signal } from '@/domain/health/types';
-import { usualRange, type Baseline } from '@/domain/reads/baseline';
-import { isInside, isJudged, type SignalReading } from '@/domain/reads/signals';
+import { BASELINE_MIN_DAYS, usualRange, type Baseline } from '@/domain/reads/baseline';
+import {
+  isInside,
+  isJudged,
+  type SignalReading,
+  type UnjudgedSignal,
+} from '@/domain/reads/signals';
 import type { GlucoseUnit } from '@/domain/settings';
 import type { Wording } from '@/locales/wording';
 
 export interface SignalWording extends Wording {
   glucoseUnit: GlucoseUnit;
 }
+
+/** Stands where a figure would. */
+export const NO_VALUE = '–';
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
@@ -77,12 +86,37 @@ function roundsOntoEdge(wording: SignalWording, reading: SignalReading): boolean
 export function readingFigures(
   wording: SignalWording,
   reading: SignalReading,
-): { value: string | null; unit: string; range: string | null } {
+): { value: string; unit: string; range: string | null } {
   const { type, value, baseline } = reading;
   const extraDecimals = roundsOntoEdge(wording, reading) ? 1 : 0;
   return {
-    value: value === null ? null : signalNumber(wording, type, value, extraDecimals),
+    value: value === null ? NO_VALUE : signalNumber(wording, type, value, extraDecimals),
     unit: signalUnit(wording, type),
     range: baseline && usualRangeText(wording, type, baseline, extraDecimals),
   };
+}
+
+export function whyNotJudged({ t }: Wording, { status, baselineDays }: UnjudgedSignal): string {
+  if (status !== 'noBaseline') return t(`today.inputs.${status}`);
+  return t('today.inputs.noBaseline', { count: BASELINE_MIN_DAYS - baselineDays });
+}
+
+/** "Yesterday" or "By 12:00", for a reading that does not cover the whole of the read's day. */
+export function periodText(
+  wording: Wording,
+  reading: SignalReading,
+  readDate: IsoDate,
+): string | null {
+  const { t } = wording;
+  if (reading.byHour !== null)
+    return t('today.inputs.byTime', { time: hourText(wording, reading.byHour) });
+  return reading.date < readDate ? t('today.inputs.yesterday') : null;
+}
+
+/** When, by what and how it was measured: "Watch · SDNN, asleep". */
+export function originText(wording: Wording, reading: SignalReading, readDate: IsoDate): string {
+  const { status, source, method } = reading;
+  if (status === 'notTracked') return '';
+  const how = method !== 'standard' && wording.t(`today.inputs.methods.${method}`);
+  return [periodText(wording, reading, readDate), source, how].filter(Boolean).join(' · ');
 }
