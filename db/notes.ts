@@ -3,7 +3,6 @@ import {
   between,
   count,
   desc,
-  eq,
   getTableColumns,
   inArray,
   or,
@@ -53,10 +52,6 @@ export function listNotes(
     .where(and(older, search && matching(search)))
     .orderBy(...NEWEST_FIRST)
     .limit(limit);
-}
-
-export async function findNote(db: Database, id: string): Promise<Note | null> {
-  return (await db.select(noteColumns).from(notes).where(eq(notes.id, id)).get()) ?? null;
 }
 
 export async function countNotes(db: Database): Promise<number> {

@@ -15,6 +15,7 @@ import { useWording } from '@/components/wording';
 import { findPrepDoc } from '@/db/prepDocs';
 import { prepDocs } from '@/db/schema/prepare';
 import type { PrepDoc } from '@/domain/prepare/types';
+import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { describeWhen, KIND_ICONS } from '../kinds';
@@ -73,6 +74,12 @@ export function ResultScreen({ route }: StaticScreenProps<{ id: string }>): Reac
     load: () => findPrepDoc(db, id),
   });
 
+  const deleteRecord = useDeleteRecord();
+
+  async function remove(): Promise<void> {
+    if (await deleteRecord({ kind: 'prepDoc', id })) navigation.goBack();
+  }
+
   if (!doc)
     return (
       <Screen title={t('common.tabs.Prepare')}>
@@ -84,7 +91,21 @@ export function ResultScreen({ route }: StaticScreenProps<{ id: string }>): Reac
       title={t(`prepare.kinds.${doc.kind}`)}
       subtitle={describeWhen(doc, wording)}
       actions={
-        <Button label={t('common.edit')} icon="pencil" iconOnly onPress={() => setEditing(true)} />
+        <>
+          <Button
+            label={t('common.edit')}
+            icon="pencil"
+            iconOnly
+            onPress={() => setEditing(true)}
+          />
+          <Button
+            label={t('common.delete')}
+            icon="trash-outline"
+            iconOnly
+            tone="danger"
+            onPress={remove}
+          />
+        </>
       }
       footer={
         <>
