@@ -1,1 +1,3 @@
-export const journalScreens = {};
+import { NoteScreen } from './NoteScreen';
+
+export const journalScreens = { Note: NoteScreen };

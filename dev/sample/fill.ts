@@ -5,6 +5,8 @@ import { openDatabase } from '@/workflows/openDatabase';
 import { loadSettings } from '@/workflows/settings';
 import { timestamp } from '@/workflows/time';
 import { launchParameters, scenario } from '../scenario';
+import { fillHealth } from './health';
+import { fillJournal } from './journal';
 
 /** Gives an app that has never been used the scenario's data. One in use is left alone. */
 export async function fillWithSamples(services: Services): Promise<void> {
@@ -18,4 +20,8 @@ export async function fillWithSamples(services: Services): Promise<void> {
 
   const now = timestamp(services);
   await saveSettings(services.db, { disclaimerAcceptedAt: now, onboardedAt: now });
+  if (data === 'empty') return;
+
+  await fillHealth(services);
+  await fillJournal(services);
 }

@@ -33,7 +33,6 @@ export const journal: Translation<typeof english> = {
   day: {
     label: 'Werte dieses Tages',
     info: 'Jedes Signal wird mit Ihrem üblichen Bereich aus den 28 Tagen vor diesem Datum verglichen.',
-    none: 'Für diesen Tag gibt es keine Messwerte.',
   },
   patterns: {
     label: 'Muster',

@@ -29,7 +29,6 @@ export const journal = {
   day: {
     label: 'That day’s numbers',
     info: 'Each signal is set against your usual range, which comes from the 28 days before this date.',
-    none: 'There are no readings for this day.',
   },
   patterns: {
     label: 'Patterns',

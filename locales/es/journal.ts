@@ -32,7 +32,6 @@ export const journal: Translation<typeof english> = {
   day: {
     label: 'Los datos de ese día',
     info: 'Cada señal se compara con tu rango habitual, que sale de los 28 días anteriores a esta fecha.',
-    none: 'No hay mediciones de este día.',
   },
   patterns: {
     label: 'Patrones',

@@ -32,7 +32,6 @@ export const journal: Translation<typeof english> = {
   day: {
     label: 'Les mesures de ce jour',
     info: 'Chaque signal est comparé à votre plage habituelle, calculée sur les 28 jours précédant cette date.',
-    none: 'Il n’y a aucune mesure pour ce jour.',
   },
   patterns: {
     label: 'Tendances',

@@ -32,7 +32,6 @@ export const journal: Translation<typeof english> = {
   day: {
     label: 'उस दिन के आँकड़े',
     info: 'हर संकेत की तुलना आपके आम दायरे से होती है, जो इस तारीख़ से पहले के 28 दिनों से बनता है।',
-    none: 'इस दिन की कोई रीडिंग नहीं है।',
   },
   patterns: {
     label: 'पैटर्न',

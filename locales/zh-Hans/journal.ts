@@ -31,7 +31,6 @@ export const journal: TranslationWithoutSingulars<typeof english> = {
   day: {
     label: '当天的数据',
     info: '每项指标都与你的平时范围比较，该范围来自此日期之前的 28 天。',
-    none: '这一天没有数据。',
   },
   patterns: {
     label: '规律',
