@@ -2,9 +2,12 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Directory, Paths } from 'expo-file-system';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { fetch } from 'expo/fetch';
 import { App } from '@/app/App';
 import { NativeDatePicker } from '@/components/fields/NativeDatePicker';
 import { createDatabase } from '@/db/database';
+import { createAiClient } from '@/services/ai/client';
+import { createHttpTransport } from '@/services/ai/httpTransport';
 import { expoCipher } from '@/services/cipher/expoCipher';
 import { systemClock } from '@/services/clock/systemClock';
 import { createExpoDevice } from '@/services/device/expoDevice';
@@ -49,6 +52,7 @@ const services: Services = {
   onDeviceModel: systemModel,
   incomingLinks: withQuickActions(systemLinks),
   health: createPhoneHealth(systemClock.zone),
+  ai: createAiClient(createHttpTransport(fetch, systemClock)),
 };
 const controls = { DatePicker: NativeDatePicker };
 

@@ -29,6 +29,7 @@ const phoneProject = (platform) => ({
 module.exports = {
   // The first run transforms React Native itself.
   testTimeout: 180_000,
+  globalSetup: '<rootDir>/test/globalSetup.ts',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {

@@ -9,6 +9,7 @@ import { systemSharing } from '@/services/sharing/systemSharing';
 import { createExpoSqliteDriver } from '@/services/sqlite/expoSqliteDriver';
 import type { Services } from '@/services/types';
 import { scenario } from './scenario';
+import { createScenarioAi } from './standIns/ai';
 import {
   browserSecrets,
   browserSharing,
@@ -61,5 +62,6 @@ export async function createDevServices(): Promise<Services> {
     links: devLinks,
     ...surfaceStandIns,
     health: createScenarioHealth(clock),
+    ai: createScenarioAi(clock),
   };
 }

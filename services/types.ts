@@ -1,4 +1,5 @@
 import type { Database, DatabaseFile } from '@/db/database';
+import type { AiClient } from './ai/types';
 import type { Cipher } from './cipher/types';
 import type { Clock } from './clock/types';
 import type { Device } from './device/types';
@@ -39,4 +40,5 @@ export interface Services {
   onDeviceModel: OnDeviceModel;
   incomingLinks: IncomingLinks;
   health: HealthSource;
+  ai: AiClient;
 }

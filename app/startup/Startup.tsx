@@ -8,6 +8,7 @@ import { loadFonts } from '@/theme/fonts';
 import { openDatabase } from '@/workflows/openDatabase';
 import { loadSettings } from '@/workflows/settings';
 import { Navigation } from '../navigation/Navigation';
+import { Duties } from './Duties';
 import { Presentation } from './Presentation';
 
 interface Outcome {
@@ -47,6 +48,7 @@ export function Startup(): ReactNode {
     <Presentation settings={data.settings}>
       <OverlayProvider>
         <Navigation />
+        <Duties />
       </OverlayProvider>
     </Presentation>
   );

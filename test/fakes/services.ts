@@ -3,6 +3,7 @@ import { saveSettings } from '@/db/settings';
 import type { Settings } from '@/domain/settings';
 import { openDatabase } from '@/workflows/openDatabase';
 import { timestamp } from '@/workflows/time';
+import { createFakeAi } from './ai';
 import { createNodeCipher } from './cipher';
 import { createFakeClock } from './clock';
 import { createFakeDevice } from './device';
@@ -46,6 +47,7 @@ export function createFakeServices() {
     onDeviceModel: createFakeOnDeviceModel(),
     incomingLinks: createFakeIncomingLinks(),
     health: createFakeHealth(),
+    ai: createFakeAi(),
   };
 }
 
