@@ -20,6 +20,7 @@ export const SYNONYMS = [
   'protein proteins proteine proteines proteina proteinas eiweiss प्रोटीन',
   'globulin globulins globuline globulines globulina globulinas ग्लोब्युलिन ग्लोबुलिन',
   'cell cells',
+  'blood bld sang blut sangre रक्त ब्लड',
   'alpha alfa α',
   'beta β',
   'gamma γ',
@@ -28,15 +29,15 @@ export const SYNONYMS = [
 /** These say nothing about which biomarker is meant. */
 export const FILLER_WORDS = words(
   // Small words
-  'of in or and the with de du des la le l en el del im der में का की के',
+  'of in or and the with de du des la le en el del im der में का की के',
   // Blood in its forms
-  'serum ser plasma plas whole venous capillary bld sang sanguin sanguine serique seriques',
-  'plasmatique veineux blut vollblut venos edta naf sangre suero serico serica sericos सीरम',
+  'serum ser plasma plas whole venous capillary sanguin sanguine serique seriques',
+  'plasmatique veineux vollblut venos edta naf suero serico serica sericos सीरम',
   // Measuring
   'level levels lvl test value result concentration quantitative quant measured assay',
   'taux dosage wert spiegel nivel niveles determinacion स्तर जांच जाँच टेस्ट',
   // Counts and shares, which the unit tells apart
-  'count counts absolute abs percent percentage pct relative rel numeration nombre absolu absolus',
+  'count counts absolute abs percent percentage relative rel numeration nombre absolu absolus',
   'absolut relativ anzahl recuento conteo absoluto absolutos porcentaje गणना संख्या काउंट प्रतिशत',
   // Methods
   'calc calculated calculation calcule calculee berechnet calculado auto automated manual method',
@@ -55,5 +56,6 @@ export const QUALIFIERS = words(
   'ionized ionised corrected adjusted active oxidized oxidised small particle particles remnant',
   'rbc erythrocyte erythrocytes erythrocytaire fetal bone pancreatic isoenzyme fraction mb',
   'atypical reactive immature band bands nucleated clearance receptor igg igm iga ige',
+  'african black cystatin',
   'post after pp postprandial apres nach tras stimulated 餐后 游离',
 );

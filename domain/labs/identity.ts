@@ -4,7 +4,7 @@ import { biomarkersNamed, urineBiomarkersNamed } from './names/match';
 import { specimenOfRow } from './specimen';
 import { anyWord, fold } from './text';
 import type { Doubt, LabIdentity, PrintedRow } from './types';
-import { fitUnit } from './units/fit';
+import { bestFitting, fitUnit } from './units/fit';
 import { unitMeanings } from './units/recognise';
 
 type Clues = Pick<PrintedRow, 'name' | 'unit' | 'section' | 'loinc' | 'biomarkerId'>;
@@ -23,9 +23,10 @@ function possibleBiomarkers(clues: Clues, specimen: Specimen | null): Biomarker[
   const exported = findBiomarker(clues.biomarkerId ?? null);
   if (exported) return [exported];
   const coded = findByLoinc(clues.loinc ?? '');
+  if (coded && fitUnit(coded, clues.unit ?? '')) return [coded];
   const named = (specimen === 'urine' ? urineBiomarkersNamed : biomarkersNamed)(clues.name);
   const inSpecimen = named.filter((biomarker) => !specimen || biomarker.specimen === specimen);
-  return coded ? [coded, ...inSpecimen.filter((other) => other !== coded)] : inSpecimen;
+  return coded && !bestFitting(inSpecimen, clues.unit ?? '') ? [coded] : inSpecimen;
 }
 
 function doubtUnfitUnit(name: string, unit: string, isKnown: boolean): Doubt | null {
@@ -39,7 +40,7 @@ export function identify(clues: Clues): Identification {
   const { name, unit = '', section = '' } = clues;
   const specimen = specimenOfRow(name, section, unit);
   const possible = possibleBiomarkers(clues, specimen);
-  const fitting = possible.find((biomarker) => fitUnit(biomarker, unit));
+  const fitting = bestFitting(possible, unit);
   const unitDoubt = fitting ? null : doubtUnfitUnit(name, unit, possible.length > 0);
   // A missing or misread unit doesn't speak against the name, but a unit of another kind does.
   const isOnlyChoice = possible.length === 1 && unitDoubt !== 'unexpectedUnit';

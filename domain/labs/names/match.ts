@@ -59,8 +59,7 @@ function appearInOrder(wanted: string[], words: string[]): boolean {
 
 /**
  * A name means a biomarker when it holds one of its aliases whole, and no word from outside its
- * aliases. So "SGOT/AST" and "Hémoglobine (Hb)" match, and "Hemoglobin F" does not. The longest
- * alias comes first.
+ * aliases. So "SGOT/AST" and "Hémoglobine (Hb)" match, and "Hemoglobin F" does not.
  */
 function matchWhole(name: string): Entry[] {
   const words = tellingWords(name);
@@ -69,12 +68,9 @@ function matchWhole(name: string): Entry[] {
     alias.isQuotient
       ? isQuotient && appearInOrder(alias.words, words)
       : alias.words.every((word) => words.includes(word));
-  const longestAlias = (entry: Entry): number =>
-    Math.max(0, ...entry.aliases.filter(holds).map((alias) => alias.words.length));
-
-  return entriesWith(words[0] ?? '')
-    .filter((entry) => words.every((word) => entry.vocabulary.has(word)) && longestAlias(entry) > 0)
-    .sort((a, b) => longestAlias(b) - longestAlias(a));
+  return entriesWith(words[0] ?? '').filter(
+    ({ aliases, vocabulary }) => words.every((word) => vocabulary.has(word)) && aliases.some(holds),
+  );
 }
 
 /** "ALT (liver enzyme)": one part is known, and nothing in the rest makes it another test. */
@@ -93,7 +89,7 @@ function matchName(name: string, prefix: string): Biomarker[] {
   return (whole.length > 0 ? whole : matchPart(name, prefix)).map(({ biomarker }) => biomarker);
 }
 
-/** The biomarkers that a printed name can mean, the likeliest first. The unit decides among them. */
+/** The biomarkers that a printed name can mean. The unit decides among them. */
 export const biomarkersNamed = memoise((name) => matchName(name, ''));
 
 /** The same for a row that is known to be about urine, where "Glucose" means urine glucose. */

@@ -17,6 +17,9 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\b([a-z])\.(?=[a-z]\b)/g, '$1'],
   // Total vitamin D.
   [/d2 ?(?:\+|et|and) ?d3/g, ' d '],
+  // The eGFR that older reports print for everyone else.
+  [/(?:if )?non[- ]?(?:afr[a-z]*\.?[- ]?(?:am[a-z]*)?|black)/g, ' '],
+  [/\b[dl]['’]/g, ' '],
   [/比值/g, ' ratio '],
   [new RegExp(`${CHINESE_FILLERS.join('|')}|(?<=细胞|血小板)数`, 'g'), ''],
 ];

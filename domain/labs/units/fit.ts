@@ -3,7 +3,8 @@ import { decadesBetween, unitMeanings, type Unit } from './recognise';
 
 /** What a printed unit means for one biomarker. */
 interface UnitFit {
-  unit: Unit;
+  /** How many powers of ten the unit is from the one that the catalogue lists. */
+  decades: number;
   /** A value times this, plus the offset, is in the biomarker's usual unit. Null if not known. */
   factor: number | null;
   offset: number;
@@ -23,7 +24,7 @@ export function fitUnit(biomarker: Biomarker, printed: string): UnitFit | null {
     const unit = known && nearestMeaning(printed, known);
     if (!unit) continue;
     return {
-      unit,
+      decades: decadesBetween(unit, known),
       factor: factor === null ? null : (factor * unit.scale) / known.scale,
       offset: spelling === biomarker.unit ? 0 : (biomarker.offset ?? 0),
     };
@@ -36,4 +37,13 @@ function nearestMeaning(printed: string, known: Unit): Unit | undefined {
     .filter((unit) => unit.kind === known.kind)
     .filter((unit) => unit.kind === 'count/volume' || decadesBetween(unit, known) < MAX_DECADES)
     .sort((a, b) => decadesBetween(a, known) - decadesBetween(b, known))[0];
+}
+
+/** Of biomarkers that share a name, the one for which the unit is most usual. */
+export function bestFitting(biomarkers: Biomarker[], printed: string): Biomarker | undefined {
+  const fits = biomarkers.flatMap((biomarker) => {
+    const fit = fitUnit(biomarker, printed);
+    return fit ? [{ biomarker, decades: fit.decades }] : [];
+  });
+  return fits.sort((a, b) => a.decades - b.decades)[0]?.biomarker;
 }
