@@ -1,3 +1,5 @@
+// pdf.js needs this to draw text, and Node 20 lacks it.
+import 'core-js/es/array-buffer/transfer-to-fixed-length';
 import { Hono } from 'hono';
 import { createPdfOpener } from '@/services/documents/pdfOpener';
 import type { Documents, PageDrawing } from '@/services/documents/types';

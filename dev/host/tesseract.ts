@@ -6,7 +6,7 @@ import type { TextBox } from '@/domain/documents/types';
 
 const LANGUAGES: Record<Script, string[]> = {
   latin: ['eng', 'fra', 'deu', 'spa'],
-  chinese: ['chi_sim', 'eng'],
+  chinese: ['chi_sim'],
   devanagari: ['hin', 'eng'],
 };
 

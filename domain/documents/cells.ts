@@ -32,6 +32,15 @@ function addition(cell: Cell, box: TextBox, { raised = false, spaced = false }):
   return spaced ? ` ${box.text}` : box.text;
 }
 
+export function joinCells(cells: readonly Cell[]): Cell {
+  return {
+    text: cleanText(cells.map(({ text }) => text).join(' ')),
+    left: Math.min(...cells.map(({ left }) => left)),
+    right: Math.max(...cells.map(({ right }) => right)),
+    confidence: Math.min(...cells.map(({ confidence }) => confidence)),
+  };
+}
+
 /** Joins one line's boxes into cells. A recogniser's boxes hug the ink, so they show no superscripts. */
 export function toCells(boxes: readonly TextBox[], height: number, recognised: boolean): Cell[] {
   const cells: Cell[] = [];

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { toCells } from './cells';
 import { isInDrawnOrder, toSpokenOrder } from './cleanText';
 import { levelRows, turnUpright } from './straighten';
@@ -7,7 +8,7 @@ import { typical } from './typical';
 /** Distances and sizes, in text heights. */
 const SURELY_SAME_LINE = 0.2;
 const SAME_LINE = 0.5;
-const WATERMARK_SIZE = 3.5;
+const BANNER_SIZE = 2.2;
 
 interface Row {
   boxes: TextBox[];
@@ -56,10 +57,15 @@ export function toPage(
 ): Page {
   const upright = turnUpright(boxes);
   const textHeight = typical(upright, (box) => box.height);
-  const content = upright.filter(
-    (box) => box.height <= textHeight * WATERMARK_SIZE || /\d/.test(box.text),
+  const level = recognised ? levelRows(upright) : upright;
+  // A watermark lies across the rows behind it, so large words get lines of their own.
+  const layers = groupBy(
+    level,
+    (box) => box.height > textHeight * BANNER_SIZE && !/\d/.test(box.text),
   );
-  const lines = toRows(recognised ? levelRows(content) : content, textHeight)
+  const lines = [...layers.values()]
+    .flatMap((layer) => toRows(layer, textHeight))
+    .sort((a, b) => a.y - b.y)
     .map((row) => {
       const height = typical(row.boxes, (box) => box.height);
       return { cells: toCells(row.boxes, height, recognised), y: row.y, height };

@@ -18,8 +18,9 @@ export async function readDocument(
 ): Promise<DocumentContents | null> {
   const pages = await readPages(services, source, options);
   if (!pages) return null;
-  const lines = pages.flatMap((page) => page.lines);
-  if (lines.length === 0) throw new LabFileError('empty');
+  if (pages.every(({ lines }) => lines.length === 0)) throw new LabFileError('empty');
 
-  return { text: lines.map(lineText).join('\n'), candidates: [], pageCount: pages.length };
+  const { readReport } = await import('@/domain/labs/reader/readReport');
+  const { candidates, otherLines } = readReport(pages);
+  return { text: otherLines.map(lineText).join('\n'), candidates, pageCount: pages.length };
 }

@@ -1,0 +1,87 @@
+import { gapBetween } from '@/domain/documents/spans';
+import { sortCells } from '../cells';
+import { identify } from '../identity';
+import { isNoResult, isPaperwork, isVitalSign } from '../notResults';
+import { isUnit } from '../units/recognise';
+import type { Result } from './results';
+import { isBandLabel, isKnown } from './words';
+
+/** A doubtful row counts when a sure one lies within this many text heights, in the same column. */
+const NEIGHBOURHOOD = 12;
+const MAX_WORDED_VALUE_LENGTH = 24;
+
+/** What speaks for a line being a lab result. */
+interface Evidence {
+  known: boolean;
+  /** The catalogue measures a biomarker of that name in that unit. */
+  fits: boolean;
+  unit: boolean;
+  range: boolean;
+  headed: boolean;
+}
+
+type Verdict = 'sure' | 'possible' | 'no';
+
+function evidenceFor({ row, value, unit, range }: Result): Evidence {
+  const cells = sortCells({ name: row.name, value: value.text, unit, range, dates: [] });
+  const known = isKnown(cells.name);
+  return {
+    known,
+    fits: known && identify(cells).unitDoubt === null,
+    unit: isUnit(cells.unit),
+    range: range !== '' || row.main.high !== undefined || row.main.low !== undefined,
+    headed: row.main.isHeaded,
+  };
+}
+
+function judgeNumber({ value }: Result, { known, fits, unit, range, headed }: Evidence): Verdict {
+  if (fits || (range && (known || unit))) return 'sure';
+  if (value.runsOn) return 'no';
+  if (headed && (known || unit || range)) return 'sure';
+  if (known && !unit) return 'sure';
+  return known || unit || range || (headed && /[.,]/.test(value.text)) ? 'possible' : 'no';
+}
+
+/** Tables of targets and grades are full of limits, with a known name beside some of them. */
+function judgeLimit({ row, value }: Result, { known, unit, range, headed }: Evidence): Verdict {
+  const figures = row.main.values.filter(({ date }) => !date).length + row.main.bands.length;
+  if (figures > 2 || row.main.rangeCount > 1 || isBandLabel(row.name)) return 'no';
+  if (unit && range) return 'sure';
+  if (value.runsOn) return 'no';
+  if (headed && unit) return known ? 'sure' : 'possible';
+  return known && (unit || range) ? 'possible' : 'no';
+}
+
+function judgeWords({ row, value }: Result, { known, unit, range, headed }: Evidence): Verdict {
+  if (value.text.length > MAX_WORDED_VALUE_LENGTH || isBandLabel(row.name)) return 'no';
+  if (value.kind === 'finding') return known || range || headed ? 'sure' : 'possible';
+  if (value.kind === 'range' && row.main.bands.length > 1) return 'no';
+  return known || (unit && range) ? 'possible' : 'no';
+}
+
+function judge(result: Result): Verdict {
+  const { row, value } = result;
+  if (isPaperwork(row.name) || isVitalSign(row.name)) return 'no';
+  if (value.kind === 'number') return judgeNumber(result, evidenceFor(result));
+  if (value.kind === 'limit') return judgeLimit(result, evidenceFor(result));
+  return isNoResult(value.text) ? 'no' : judgeWords(result, evidenceFor(result));
+}
+
+function isBeside(result: Result, sure: Result): boolean {
+  const { y, height } = result.row.main.line;
+  return (
+    Math.abs(sure.row.main.line.y - y) < height * NEIGHBOURHOOD &&
+    gapBetween(result.value, sure.value) < height
+  );
+}
+
+/** Leaves out what only has the shape of a result: addresses, doses, commentary. */
+export function keepLabResults(results: Result[]): Result[] {
+  const verdicts = results.map(judge);
+  const sure = results.filter((_, index) => verdicts[index] === 'sure');
+  return results.filter(
+    (result, index) =>
+      verdicts[index] === 'sure' ||
+      (verdicts[index] === 'possible' && sure.some((other) => isBeside(result, other))),
+  );
+}

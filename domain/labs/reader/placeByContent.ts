@@ -1,0 +1,48 @@
+import { looksLikeUnit } from '../units/recognise';
+import { couldBeRange, couldBeValue, isFigure } from './kinds';
+import type { Field, PlacedField, Role } from './types';
+import { hasLetter, isKnown } from './words';
+
+const MAX_UNIT_LENGTH = 12;
+
+/** "Mg" and "pH" have the form of units. */
+const isWords = ({ kind, text }: Field): boolean =>
+  kind === 'text' ? hasLetter(text) : (kind === 'unit' || kind === 'mark') && isKnown(text);
+
+/** A row number or a test's code can come before the name. */
+function nameStart(fields: Field[]): number {
+  const start = fields.findIndex(isWords);
+  return start > 0 &&
+    fields.slice(start).some(couldBeValue) &&
+    /^[\d.)-]+$/.test(fields[0]?.text ?? '')
+    ? start
+    : 0;
+}
+
+/** A limit is the value only when no plain number is, or when a range comes before that number. */
+function valueIn(figures: Field[]): Field | undefined {
+  const number = figures.findIndex(({ kind }) => kind === 'number');
+  return number === 0 || number === 1 ? figures[number] : figures.find(couldBeValue);
+}
+
+/** Without headings, a line reads as a name, then its value, then the rest by their forms. */
+export function placeByContent(fields: Field[]): PlacedField[] {
+  const start = nameStart(fields);
+  const figures = fields.slice(start).filter(isFigure);
+  const value = valueIn(figures);
+  const firstFigure = figures[0] ? fields.indexOf(figures[0]) : fields.length;
+
+  const isOddUnit = ({ text }: Field, index: number): boolean =>
+    looksLikeUnit(text) ||
+    (fields[index - 1] === value && text.length <= MAX_UNIT_LENGTH && text.includes('/'));
+
+  const roleOf = (field: Field, index: number): Role => {
+    if (index < start) return 'other';
+    if (field === value || field.kind === 'number') return 'value';
+    if (couldBeRange(field)) return 'range';
+    if (index < firstFigure)
+      return field.kind === 'text' || (index === start && isWords(field)) ? 'name' : 'unknown';
+    return isOddUnit(field, index) ? 'unit' : 'unknown';
+  };
+  return fields.map((field, index) => ({ ...field, role: roleOf(field, index) }));
+}
