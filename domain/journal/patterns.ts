@@ -1,7 +1,6 @@
-import { addDays, type IsoDate } from '../calendar';
+import { dateOfDayNumber, dayNumber, type IsoDate } from '../calendar';
 import type { Signal } from '../health/types';
 import { baselineOf, zScore } from '../reads/baseline';
-import { buildsOverDay } from '../reads/signals';
 import type { Trend } from '../reads/trends';
 import { mean } from '../statistics';
 import type { Note } from './note';
@@ -35,21 +34,16 @@ export interface Pattern {
 
 type Readings = Pick<Trend, 'type' | 'points'>;
 
-function compare(
-  { type, points }: Readings,
-  sortedDates: IsoDate[],
-  today: IsoDate,
-): Difference | null {
-  const from = addDays(sortedDates[0] ?? today, -MARGIN_DAYS);
-  const to = addDays(sortedDates.at(-1) ?? today, MARGIN_DAYS);
-  const wholeDays = points.filter(
-    ({ date }) => date >= from && date <= to && !(date === today && buildsOverDay(type)),
-  );
+function compare({ type, points }: Readings, dates: IsoDate[]): Difference | null {
+  const days = dates.map(dayNumber);
+  const from = dateOfDayNumber(Math.min(...days) - MARGIN_DAYS);
+  const to = dateOfDayNumber(Math.max(...days) + MARGIN_DAYS);
+  const nearby = points.filter(({ date }) => date >= from && date <= to);
 
-  const tagged = new Set(sortedDates);
-  const taggedValues = wholeDays.filter(({ date }) => tagged.has(date)).map(({ value }) => value);
+  const tagged = new Set(dates);
+  const taggedValues = nearby.filter(({ date }) => tagged.has(date)).map(({ value }) => value);
   const others = baselineOf(
-    wholeDays.filter(({ date }) => !tagged.has(date)).map(({ value }) => value),
+    nearby.filter(({ date }) => !tagged.has(date)).map(({ value }) => value),
   );
   if (!others || taggedValues.length < FEWEST_READINGS) return null;
 
@@ -58,18 +52,14 @@ function compare(
 }
 
 /** A pattern for each tag that has enough days, the most frequent first. */
-export function findPatterns(
-  notes: Pick<Note, 'date' | 'tags'>[],
-  signals: Readings[],
-  today: IsoDate,
-): Pattern[] {
+export function findPatterns(notes: Pick<Note, 'date' | 'tags'>[], signals: Readings[]): Pattern[] {
   const patterns = TAGS.flatMap((tag) => {
     const dates = [
       ...new Set(notes.filter(({ tags }) => tags.includes(tag)).map(({ date }) => date)),
-    ].sort();
+    ];
     if (dates.length < FEWEST_DAYS) return [];
 
-    const comparisons = signals.flatMap((readings) => compare(readings, dates, today) ?? []);
+    const comparisons = signals.flatMap((readings) => compare(readings, dates) ?? []);
     const differences = comparisons
       .filter(({ z }) => Math.abs(z) >= SMALLEST_DIFFERENCE)
       .sort((a, b) => Math.abs(b.z) - Math.abs(a.z));

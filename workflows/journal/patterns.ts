@@ -9,5 +9,5 @@ const YEAR_DAYS = 365;
 export async function loadPatterns(services: Services, today: IsoDate): Promise<Pattern[]> {
   const from = addDays(today, -YEAR_DAYS);
   const notes = await noteTagsBetween(services.db, from, today);
-  return findPatterns(notes, await loadTrends(services, from, today), today);
+  return findPatterns(notes, await loadTrends(services, from, today));
 }
