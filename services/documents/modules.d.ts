@@ -3,4 +3,4 @@ declare module '*.bcmap' {
   export default asset;
 }
 
-declare module 'core-js/es/iterator';
+declare module 'core-js/es/*';
