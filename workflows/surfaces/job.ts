@@ -1,5 +1,5 @@
-import { JOB_STAGES, type JobStage, type JobStatus } from '@/domain/surfaces/job';
 import type { Language } from '@/domain/language';
+import { JOB_STAGES, type JobStage, type JobStatus } from '@/domain/surfaces/job';
 import { translatorFor } from '@/locales/translator';
 import type { ShownJob } from '@/services/jobActivity/types';
 import type { Services } from '@/services/types';
@@ -22,23 +22,21 @@ function statusAt(stage: JobStage, language: Language): JobStatus {
 
 /** Shows an AI job outside the app, starting at Redacting. */
 export function startJob({ jobActivity }: Services, language: Language): Job {
-  const shown = jobActivity.show(statusAt('redacting', language));
+  let current: JobStage | 'ended' = 'redacting';
+  const shown = jobActivity.show(statusAt(current, language));
   let lastStep: Promise<unknown> = shown.catch(() => undefined);
-  let over = false;
 
-  function enqueue(step: (job: ShownJob) => Promise<void>): void {
-    if (!over) lastStep = lastStep.then(() => shown.then(step)).catch(() => undefined);
+  function moveTo(next: typeof current, step: (job: ShownJob) => Promise<void>): void {
+    if (current === next || current === 'done' || current === 'ended') return;
+    current = next;
+    lastStep = lastStep.then(() => shown.then(step)).catch(() => undefined);
   }
 
   return {
     report(stage) {
       const status = statusAt(stage, language);
-      enqueue((job) => (stage === 'done' ? job.finish(status) : job.update(status)));
-      over ||= stage === 'done';
+      moveTo(stage, (job) => (stage === 'done' ? job.finish(status) : job.update(status)));
     },
-    end() {
-      enqueue((job) => job.dismiss());
-      over = true;
-    },
+    end: () => moveTo('ended', (job) => job.dismiss()),
   };
 }
