@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Card } from '@/components/cards/Card';
 import { Figure } from '@/components/Figure';
@@ -16,9 +16,6 @@ import { useTheme } from '@/theme/theme';
 import { NO_VALUE, signalName, signalNumber, signalText } from '@/workflows/reads/signalWords';
 import { useSignalWording } from './useSignalWording';
 
-/** On a narrower screen, or with larger text, the tiles go two by two. */
-const FOUR_ABREAST_WIDTH = 360;
-
 /** Empty for a sample that is too old to show. */
 function ageText({ t }: Wording, ageMs: number): string {
   if (ageMs > GLUCOSE_SHOWN_DAYS * DAY_MS) return '';
@@ -31,18 +28,13 @@ function Tile({ type, value }: { type: Signal; value: number | null }): ReactNod
   const wording = useSignalWording();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < FOUR_ABREAST_WIDTH ? '40%' : 'auto';
   const spoken =
     value === null ? wording.t('today.inputs.noValue') : signalText(wording, type, value);
   return (
     <Touchable
       aria-label={`${signalName(wording, type)}, ${spoken}`}
       onPress={() => navigation.navigate('SignalDetail', { type })}
-      style={[
-        styles.tile,
-        { flexBasis, backgroundColor: colors.field, borderColor: colors.hairline },
-      ]}
+      style={[styles.tile, { backgroundColor: colors.field, borderColor: colors.hairline }]}
     >
       <Text variant="hint">{wording.t(`today.shortNames.${type}`)}</Text>
       <Figure value={value === null ? NO_VALUE : signalNumber(wording, type, value)} />
@@ -73,10 +65,14 @@ export function MetabolicCard({
   return (
     <Card label={t('today.metabolic.label')} icon="water" info={t('today.metabolic.info')}>
       <View style={styles.tiles}>
-        <Tile type="glucose" value={glucose.value} />
-        <Tile type="sleepMin" value={valueOf('sleepMin')} />
-        <Tile type="steps" value={morning ? valueOf('steps') : read.daySteps.value} />
-        <Tile type="restingHr" value={valueOf('restingHr')} />
+        <View style={styles.pair}>
+          <Tile type="glucose" value={glucose.value} />
+          <Tile type="sleepMin" value={valueOf('sleepMin')} />
+        </View>
+        <View style={styles.pair}>
+          <Tile type="steps" value={morning ? valueOf('steps') : read.daySteps.value} />
+          <Tile type="restingHr" value={valueOf('restingHr')} />
+        </View>
       </View>
       <Text variant="hint">{notes.filter(Boolean).join(t('reads.betweenSentences'))}</Text>
     </Card>
@@ -85,9 +81,12 @@ export function MetabolicCard({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  // Long words and large text wrap the tiles two by two.
+  pair: { flexDirection: 'row', flexGrow: 1, maxWidth: '100%', gap: 6 },
   tile: {
+    flexShrink: 1,
     flexGrow: 1,
-    minWidth: '20%',
+    minWidth: 72,
     padding: space.sm,
     borderWidth: 1,
     borderRadius: radius.tile,

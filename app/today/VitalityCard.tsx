@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Card } from '@/components/cards/Card';
 import { Icon } from '@/components/Icon';
@@ -13,9 +13,6 @@ import { space } from '@/theme/layout';
 import { arrowOf } from './icons';
 import { RangeStrip } from './RangeStrip';
 import { VitalityRing } from './VitalityRing';
-
-/** With less room than this beside the ring, the strips go under it. */
-const STRIPS_WIDTH = 160;
 
 function StripRow({ signal }: { signal: JudgedSignal }): ReactNode {
   const { t } = useWording();
@@ -43,7 +40,6 @@ function YesterdayNote({ read }: { read: Read }): ReactNode {
 export function VitalityCard({ read }: { read: Read }): ReactNode {
   const { t } = useWording();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
   const counts = { inside: read.vitalityIn, total: read.vitalityTotal };
   return (
     <Card label={t('reads.vitality')} icon="pulse" info={t('today.vitality.info')}>
@@ -54,7 +50,7 @@ export function VitalityCard({ read }: { read: Read }): ReactNode {
         style={styles.content}
       >
         <VitalityRing {...counts} />
-        <Stack gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: STRIPS_WIDTH * fontScale }}>
+        <Stack gap="xs" style={styles.strips}>
           {read.signals.filter(isJudged).map((signal) => (
             <StripRow key={signal.type} signal={signal} />
           ))}
@@ -73,6 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.lg,
   },
+  strips: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   name: { flexShrink: 1 },
   arrow: { flexGrow: 1 },

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import { useWording } from '@/components/wording';
 import { useTheme } from '@/theme/theme';
-import { MAX_TEXT_SCALE } from '@/theme/type';
 
 const SIZE = 114;
 const CENTRE = SIZE / 2;
@@ -31,26 +30,22 @@ function segmentPath(index: number, total: number): string {
 export function VitalityRing({ inside, total }: { inside: number; total: number }): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
-  const size = SIZE * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_TEXT_SCALE);
   return (
-    <View style={[styles.ring, { width: size, height: size }]}>
-      <Svg
-        width={size}
-        height={size}
-        viewBox={`0 0 ${SIZE} ${SIZE}`}
-        style={StyleSheet.absoluteFill}
-      >
-        {Array.from({ length: total }, (_, index) => (
-          <Path
-            key={index}
-            d={segmentPath(index, total)}
-            fill="none"
-            stroke={index < inside ? colors.glow : colors.track}
-            strokeWidth={THICKNESS}
-            strokeLinecap="round"
-          />
-        ))}
-      </Svg>
+    <View style={styles.ring}>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%" viewBox={`0 0 ${SIZE} ${SIZE}`}>
+          {Array.from({ length: total }, (_, index) => (
+            <Path
+              key={index}
+              d={segmentPath(index, total)}
+              fill="none"
+              stroke={index < inside ? colors.glow : colors.track}
+              strokeWidth={THICKNESS}
+              strokeLinecap="round"
+            />
+          ))}
+        </Svg>
+      </View>
       <Text variant="figure" style={styles.count}>
         {t('reads.vitalityCount', { inside, total })}
       </Text>
@@ -62,7 +57,13 @@ export function VitalityRing({ inside, total }: { inside: number; total: number 
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: THICKNESS },
+  ring: {
+    minWidth: SIZE,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2 * THICKNESS,
+  },
   count: { fontSize: 28, lineHeight: 36 },
   caption: { marginTop: -5, marginBottom: 5 },
 });
