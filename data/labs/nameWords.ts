@@ -31,7 +31,7 @@ export const FILLER_WORDS = words(
   // Small words
   'of in or and the with de du des la le en el del im der में का की के',
   // Blood in its forms
-  'serum ser plasma plas whole venous capillary sanguin sanguine serique seriques',
+  'serum ser plasma plas whole venous arterial capillary sanguin sanguine serique seriques',
   'plasmatique veineux vollblut venos edta naf suero serico serica sericos सीरम',
   // Measuring
   'level levels lvl test value result concentration quantitative quant measured assay',
@@ -54,7 +54,7 @@ export const CHINESE_FILLERS = words(
 export const QUALIFIERS = words(
   'free direct indirect ratio anti index non bioavailable bound binding unsaturated reverse uptake',
   'ionized ionised corrected adjusted active oxidized oxidised small particle particles remnant',
-  'rbc erythrocyte erythrocytes erythrocytaire fetal bone pancreatic isoenzyme fraction mb',
+  'red rbc erythrocyte erythrocytes erythrocytaire fetal bone pancreatic isoenzyme fraction mb',
   'atypical reactive immature band bands nucleated clearance receptor igg igm iga ige',
   'african black cystatin',
   'post after pp postprandial apres nach tras stimulated 餐后 游离',

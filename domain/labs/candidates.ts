@@ -1,7 +1,7 @@
 import { sortCells, type SortedCells } from './cells';
 import { flagOf } from './flag';
 import { identify } from './identity';
-import { isNoResult, isPaperwork, isVitalSign } from './notResults';
+import { isNoResult, isPaperwork, isVitalSign, isVitalSignCode } from './notResults';
 import { inferNumberStyle } from './numbers';
 import { numbersIn, possibleReadings } from './readings';
 import { LabFileError, MAX_RESULTS } from './refusal';
@@ -25,7 +25,8 @@ function isResult(row: PrintedRow): boolean {
   if (row.name.length > MAX_CELL_LENGTH || row.value.length > MAX_CELL_LENGTH) return false;
   // What the user once chose to keep comes back from an export, whatever its name.
   if (row.biomarkerId !== undefined) return row.value.trim() !== '';
-  return !isNoResult(row.value) && !isVitalSign(row.name) && !isPaperwork(row.name);
+  if (isNoResult(row.value) || isPaperwork(row.name)) return false;
+  return !isVitalSign(row.name) && !isVitalSignCode(row.loinc);
 }
 
 function doubtReading(reading: LabReading, { row, value }: SortedCells): Doubt | null {

@@ -1,3 +1,4 @@
+import { parseNumber } from './numbers';
 import { splitRange, writeRange, type RangeParts } from './range';
 import { tidy } from './text';
 import type { PrintedRow } from './types';
@@ -37,19 +38,24 @@ export function splitName(printed: string): { name: string; unit: string } {
   return { name: whole, unit: /^%|%$/.test(whole) ? '%' : '' };
 }
 
+function mayBeEqual(inText: string | null, stated = ''): boolean {
+  const { value } = parseNumber(stated, 'point') ?? {};
+  const readings = [parseNumber(inText ?? '', 'point'), parseNumber(inText ?? '', 'comma')];
+  return readings.some((reading) => reading !== null && reading.value === value);
+}
+
 /** Bounds given on their own count for more than the text, which can still make them strict. */
 function statedRange(row: PrintedRow, inText: RangeParts | null): RangeParts | null {
   const low = row.low ? splitValue(row.low) : null;
   const high = row.high ? splitValue(row.high) : null;
   if (!low && !high) return null;
-  const isSame = (a?: string | null, b?: string): boolean =>
-    a === b || Number(a ?? NaN) === Number(b);
   return {
     low: low?.number ?? null,
     high: high?.number ?? null,
-    lowStrict: low?.comparator === '>' || (!!inText?.lowStrict && isSame(inText.low, low?.number)),
+    lowStrict:
+      low?.comparator === '>' || (!!inText?.lowStrict && mayBeEqual(inText.low, low?.number)),
     highStrict:
-      high?.comparator === '<' || (!!inText?.highStrict && isSame(inText.high, high?.number)),
+      high?.comparator === '<' || (!!inText?.highStrict && mayBeEqual(inText.high, high?.number)),
     unit: high?.unit || low?.unit || '',
   };
 }

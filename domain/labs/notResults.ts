@@ -17,6 +17,12 @@ const VITAL_SIGN_NAME = wholeText([
   '呼吸|नाडी|वजन|ऊंचाई|ऊँचाई|लंबाई|तापमान',
 ]);
 
+// prettier-ignore
+const VITAL_SIGN_CODES = new Set([
+  '8867-4', '9279-1', '8310-5', '8302-2', '8306-3', '29463-7', '3141-9', '39156-5', '3140-1',
+  '8480-6', '8462-4', '8478-0', '85354-9', '55284-4', '59408-5', '2710-2', '9843-4', '8287-5',
+]);
+
 const IDENTIFIED_THING =
   'patient|specimen|sample|accession|account|order|requisition|lab|report|visit|client|control';
 const PAPERWORK_NAME = wholeText([
@@ -40,6 +46,10 @@ export const isVitalSign = memoise((name): boolean => {
   const folded = fold(name);
   return VITAL_SIGN_PHRASE.test(folded) || VITAL_SIGN_NAME.test(withoutBrackets(folded));
 });
+
+export function isVitalSignCode(loinc = ''): boolean {
+  return VITAL_SIGN_CODES.has(loinc);
+}
 
 /** An age, a postcode, a specimen number and the like. */
 export const isPaperwork = memoise((name): boolean =>

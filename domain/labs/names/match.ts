@@ -21,10 +21,9 @@ interface Entry {
 }
 
 const MAX_NAME_LENGTH = 250;
-const QUOTIENT_MARK = /\S ?[/:] ?\S/;
-/** Brackets, a spaced dash, or the gap between a Chinese or Hindi name and a Latin one. */
-const PART_BREAK =
-  /[()[\]]| [-–] |(?<=[\u0900-\u9fff]) (?=[a-z])|(?<=[a-z%#]) (?=[\u0900-\u9fff])/i;
+const QUOTIENT_MARK = /[/:／]/;
+/** Round brackets, a spaced dash, or the gap between a Chinese or Hindi name and a Latin one. */
+const PART_BREAK = /[()]| [-–] |(?<=[\u0900-\u9fff]) (?=[a-z])|(?<=[a-z%#]) (?=[\u0900-\u9fff])/i;
 /** A number in brackets is most often a time after a dose: "Glucose (120 min)". */
 const SMALL_NUMBER = /^(?!37$)\d{1,3}$/;
 const QUALIFYING_WORDS = new Set(tellingWords(QUALIFIERS.join(' ')));
@@ -63,10 +62,11 @@ function appearInOrder(wanted: string[], words: string[]): boolean {
  */
 function matchWhole(name: string): Entry[] {
   const words = tellingWords(name);
-  const isQuotient = QUOTIENT_MARK.test(name) || words.includes('ratio');
+  const [, afterMark = words.includes('ratio') ? name : ''] = name.split(QUOTIENT_MARK);
+  const divisor = tellingWords(afterMark);
   const holds = (alias: Alias): boolean =>
     alias.isQuotient
-      ? isQuotient && appearInOrder(alias.words, words)
+      ? appearInOrder(alias.words, words) && divisor.includes(alias.words.at(-1) ?? '')
       : alias.words.every((word) => words.includes(word));
   return entriesWith(words[0] ?? '').filter(
     ({ aliases, vocabulary }) => words.every((word) => vocabulary.has(word)) && aliases.some(holds),

@@ -7,8 +7,11 @@ const withoutSpelledUmlauts = (text: string): string => text.replace(/([aou])e/g
 
 /** Applied in order, to folded text. */
 const REWRITES: [pattern: RegExp, replacement: string][] = [
+  // The eGFR that older reports print for everyone else.
+  [/(?:if )?non[- ]?(?:afr[a-z]*\.?[- ]?(?:am[a-z]*)?|black)/g, ' '],
   // LOINC's long names: "Basophils/100 leukocytes in Blood by Automated count".
-  [/\[[^\]]*(?:\/|volume|mass|ratio|presence|fraction)[^\]]*\]|\/(?:100 )?leukocytes| by .*/g, ' '],
+  [/\[[^\]]*(?:\/|volume|mass|ratio|presence|fraction)[^\]]*\]|\/(?:100 )?leukocytes/g, ' '],
+  [/ by (?!.*(?:high sensitivity|cystatin|black)).*|platelet poor/g, ' '],
   // Serum, abbreviated: "S. Creatinine", "Kalium i.S.".
   [/^sr?[.-] ?(?=[a-z]{3})|\bi\. ?[sp]\b/g, ' '],
   [/^u-(?=[a-z]{3})|\bi\. ?u\b/g, ' urine '],
@@ -17,8 +20,6 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\b([a-z])\.(?=[a-z]\b)/g, '$1'],
   // Total vitamin D.
   [/d2 ?(?:\+|et|and) ?d3/g, ' d '],
-  // The eGFR that older reports print for everyone else.
-  [/(?:if )?non[- ]?(?:afr[a-z]*\.?[- ]?(?:am[a-z]*)?|black)/g, ' '],
   [/\b[dl]['’]/g, ' '],
   [/比值/g, ' ratio '],
   [new RegExp(`${CHINESE_FILLERS.join('|')}|(?<=细胞|血小板)数`, 'g'), ''],
