@@ -22,6 +22,7 @@ const listOf = (values: readonly string[]): SQL =>
   sql`(select value from json_each(${JSON.stringify(values)}))`;
 
 const isConfirmed = eq(labResults.confirmed, true);
+const isUnconfirmed = eq(labResults.confirmed, false);
 
 /** For each biomarker, its last `count` confirmed results, newest first. It reads no others. */
 export async function readRecentResults(db: Database, count: number): Promise<StoredResult[][]> {
@@ -77,12 +78,25 @@ export function readImportResults(db: Database, sourceDocId: string): Promise<St
     .orderBy(rowid(labResults));
 }
 
-export function readUnconfirmedResults(db: Database): Promise<StoredResult[]> {
+export function readUnconfirmedResults(db: Database, limit: number): Promise<StoredResult[]> {
+  return db.select().from(labResults).where(isUnconfirmed).orderBy(rowid(labResults)).limit(limit);
+}
+
+export function countUnconfirmedResults(db: Database): Promise<number> {
+  return db.$count(labResults, isUnconfirmed);
+}
+
+/** Every stored result that one of these could be a duplicate of. */
+export function readResultsLike(
+  db: Database,
+  results: readonly StoredResult[],
+): Promise<StoredResult[]> {
+  const isAmong = (column: 'biomarker' | 'collectedOn'): SQL =>
+    inArray(labResults[column], listOf([...new Set(results.map((result) => result[column]))]));
   return db
     .select()
     .from(labResults)
-    .where(eq(labResults.confirmed, false))
-    .orderBy(rowid(labResults));
+    .where(and(isAmong('biomarker'), isAmong('collectedOn')));
 }
 
 /** By a result's id, the last confirmed result of its biomarker from an earlier day. */

@@ -1,13 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { timelineKey } from '@/domain/labs/identity';
-import type { LabResult } from '@/domain/labs/types';
 import type { Database } from './database';
 import type { StoredResult } from './labResults';
 import { labResults } from './schema/labs';
 import { writesFor, type Write } from './writes';
 
-export function toStoredResult(result: LabResult & Partial<StoredResult>): StoredResult {
-  return { review: null, ...result, biomarker: timelineKey(result) };
+export function toStoredResult(result: Omit<StoredResult, 'biomarker'>): StoredResult {
+  return { ...result, biomarker: timelineKey(result) };
 }
 
 export function insertResults(db: Database, results: readonly StoredResult[]): Write[] {

@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { SPECIMENS } from '@/data/biomarkers/types';
-import { COMPARATORS, type LabCandidate } from '@/domain/labs/types';
+import type { ReviewedResult } from '@/domain/labs/review/draft';
+import { COMPARATORS } from '@/domain/labs/types';
 
 export const sourceDocuments = sqliteTable('sourceDocuments', {
   id: text().primaryKey(),
@@ -34,7 +35,7 @@ export const labResults = sqliteTable(
     sourceDocId: text(),
     confirmed: integer({ mode: 'boolean' }).notNull(),
     /** Why it is not confirmed. */
-    review: text({ mode: 'json' }).$type<Pick<LabCandidate, 'doubts' | 'sourceLine' | 'page'>>(),
+    review: text({ mode: 'json' }).$type<ReviewedResult['review']>(),
   },
   (table) => [
     index('labResultsByBiomarker').on(table.biomarker, table.confirmed, table.collectedOn),
