@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 // Each of these is the library's own stand-in for its native side.
 jest.mock('react-native-keyboard-controller', () =>
@@ -13,8 +13,11 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Stored data arrives on its own time, which React wants declared.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// The whole app runs on real timers here, as on a phone: lists, the navigator and stored data
+// update on their own time. So React schedules as it does there, and tests wait for what shows.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // The query cache's five-minute clean-up timers must not keep Jest waiting.
 timeoutManager.setTimeoutProvider({

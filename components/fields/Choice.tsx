@@ -5,7 +5,7 @@ import { Field, type FieldProps } from './Field';
 
 interface Props<Value extends string> extends FieldProps {
   options: readonly Value[];
-  value: Value;
+  value: Value | null;
   nameOf: (option: Value) => string;
   onChange: (option: Value) => void;
 }
