@@ -5,6 +5,7 @@ import {
   toMetricDaily,
   type HourlySteps,
   type MetricDaily,
+  type Signal,
 } from '@/domain/health/types';
 import { mean, sum } from '@/domain/statistics';
 import { BASELINE_WINDOW_DAYS } from './baseline';
@@ -20,7 +21,6 @@ import {
 import type { ReadKind, ReadWindow } from './window';
 
 const WEEK_DAYS = 7;
-const MIN_NIGHTS_IN_WEEK = 4;
 
 /** A run of days outside the usual range is counted up to this length. */
 export const LONGEST_RUN_DAYS = 7;
@@ -45,8 +45,8 @@ export interface Read extends ReadWindow {
   leadRunDays: number;
   /** All of the day's steps so far, with the baseline of whole days. */
   daySteps: Pick<SignalReading, 'value' | 'baseline'>;
-  /** Mean sleep over the last week, when most of its nights were recorded. */
-  weekSleepMin: number | null;
+  /** Over the last 7 whole days, when most of them were recorded. */
+  weekMeans: Record<'sleepMin' | 'steps', number | null>;
 }
 
 /** The same for a day and kind, however often the read is worked out. */
@@ -103,11 +103,11 @@ function runDays(history: History, lead: JudgedSignal): number {
   return LONGEST_RUN_DAYS;
 }
 
-function weekSleep(history: History, date: IsoDate): number | null {
-  const sleep = history.find(({ type }) => type === 'sleepMin');
-  const day = dayNumber(date);
-  const nights = sleep ? wholeDaysBetween(sleep, day - WEEK_DAYS + 1, day) : [];
-  return nights.length < MIN_NIGHTS_IN_WEEK ? null : mean(valuesOf(nights));
+function weekMean(history: History, type: Signal, lastDate: IsoDate): number | null {
+  const series = history.find((candidate) => candidate.type === type);
+  const last = dayNumber(lastDate);
+  const days = series ? wholeDaysBetween(series, last - WEEK_DAYS + 1, last) : [];
+  return days.length > WEEK_DAYS / 2 ? mean(valuesOf(days)) : null;
 }
 
 function stateOf(history: History, signals: SignalReading[]): ReadState {
@@ -137,6 +137,9 @@ export function computeRead(window: ReadWindow, rows: MetricDaily[], hourly: Hou
     vitalityTotal: judged.length,
     leadRunDays: lead ? runDays(history, lead) : 0,
     daySteps: { value, baseline },
-    weekSleepMin: weekSleep(history, window.date),
+    weekMeans: {
+      sleepMin: weekMean(history, 'sleepMin', window.date),
+      steps: weekMean(history, 'steps', addDays(window.date, -1)),
+    },
   };
 }

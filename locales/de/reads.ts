@@ -1,1 +1,137 @@
-export { reads } from '../en/reads';
+import type { reads as english } from '../en/reads';
+import type { Translation } from '../types';
+
+export const reads: Translation<typeof english> = {
+  kinds: { morning: 'Morgenüberblick', midday: 'Mittagscheck', evening: 'Tagesrückblick' },
+  signals: {
+    sleepMin: 'Schlaf',
+    hrv: 'HRV',
+    restingHr: 'Ruhepuls',
+    glucose: 'Glukose',
+    steps: 'Schritte',
+  },
+  units: { sleepMin: 'Std.', hrv: 'ms', restingHr: 'bpm', steps: 'Schritte' },
+  stepCount_one: '{{number}} Schritt',
+  stepCount_other: '{{number}} Schritte',
+  hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+  minutes: '{{minutes}}\u00a0min',
+  vitality: 'Vitalität',
+  vitalityCount: '{{inside}} von {{total}}',
+  vitalityInRange: '{{inside}} von {{total}} im Bereich',
+  usually: 'Üblich: {{range}}',
+  flags: {
+    wellBelow: 'Deutlich darunter',
+    below: 'Etwas darunter',
+    inside: 'Im Bereich',
+    above: 'Etwas darüber',
+    wellAbove: 'Deutlich darüber',
+  },
+  positions: {
+    wellBelow: 'deutlich unter Ihrem üblichen Bereich',
+    below: 'etwas unter Ihrem üblichen Bereich',
+    inside: 'in Ihrem üblichen Bereich',
+    above: 'etwas über Ihrem üblichen Bereich',
+    wellAbove: 'deutlich über Ihrem üblichen Bereich',
+  },
+  statements: {
+    sleepMin: 'Ihr Schlaf lag {{position}}',
+    hrv: 'Ihre HRV liegt {{position}}',
+    restingHr: 'Ihr Ruhepuls liegt {{position}}',
+    glucose: 'Ihre Glukose liegt im Tagesmittel {{position}}',
+    glucoseYesterday: 'Gestern lag Ihre Glukose {{position}}',
+    steps: 'Die Schritte des Tages lagen {{position}}',
+    stepsYesterday: 'Gestern lagen Ihre Schritte {{position}}',
+    stepsSoFar: 'Ihre Schritte liegen bisher {{position}}',
+  },
+  sentence: '{{statement}}.',
+  betweenSentences: ' ',
+  steady: {
+    morning: 'Ein stabiler Start in den Tag',
+    midday: 'Bisher ein stabiler Tag',
+    evening: 'Ein stabiler Tag',
+  },
+  empty: {
+    headline: 'Noch keine Messwerte',
+    body: 'Ihre Überblicke beginnen, sobald die Gesundheits-App Ihres Telefons Schlaf, Schritte oder Herzdaten teilt.',
+  },
+  building: {
+    headline: 'Ihre Basislinie entsteht',
+    body: 'Verglichen wird nur mit Ihren eigenen Werten. Sobald ein Signal {{days}} Tage Verlauf hat, beginnen Ihre Überblicke.',
+  },
+  waiting: {
+    headline: 'Die heutigen Messwerte fehlen noch',
+    body: 'Ihre üblichen Bereiche stehen fest. Wenn Sie eine Uhr oder einen Ring tragen, öffnen Sie die zugehörige App zum Synchronisieren.',
+  },
+  night: {
+    all: 'Schlaf, HRV und Ruhepuls sind wie in jeder anderen Nacht.',
+    sleepAndHrv: 'Schlaf und HRV sind wie in jeder anderen Nacht.',
+    sleepAndHeart: 'Schlaf und Ruhepuls sind wie in jeder anderen Nacht.',
+    hrvAndHeart: 'HRV und Ruhepuls sind wie in jeder anderen Nacht.',
+    sleep: 'Sie haben etwa so lange geschlafen wie sonst.',
+    hrv: 'Ihre HRV ist wie in jeder anderen Nacht.',
+    heart: 'Ihr Ruhepuls ist wie in jeder anderen Nacht.',
+    missing: 'Der Schlaf der letzten Nacht wurde noch nicht übertragen.',
+  },
+  oneDay: {
+    below: 'Ein einzelner niedriger Wert kommt oft vor; mehrere in Folge sagen mehr.',
+    above: 'Ein einzelner hoher Wert kommt oft vor; mehrere in Folge sagen mehr.',
+  },
+  run: {
+    below: 'Das ist der {{days}}. Tag in Folge darunter.',
+    above: 'Das ist der {{days}}. Tag in Folge darüber.',
+    week: 'Der Wert liegt seit mindestens einer Woche außerhalb.',
+  },
+  weekSteps: 'In den letzten sieben Tagen kamen Sie im Schnitt auf {{steps}} pro Tag.',
+  pace: {
+    usual: '{{steps}} bis {{time}}: Das ist Ihr übliches Tempo.',
+    below: '{{steps}} bis {{time}}: Der Tag ist bisher ruhiger als sonst.',
+    above: '{{steps}} bis {{time}}: Der Tag ist bisher aktiver als sonst.',
+    restOfDay: 'Verläuft der Rest wie gewohnt, kommen Sie auf etwa {{steps}}.',
+    total: 'Bisher kommen Sie auf {{steps}}.',
+    totalAgainstDay:
+      'Bisher kommen Sie auf {{steps}}. An einem ganzen Tag sind es meist {{range}}.',
+    none: 'Heute wurden noch keine Schritte übertragen, daher fehlt der Vergleich.',
+  },
+  recap: {
+    steps: 'Der Tag kommt auf {{steps}}.',
+    stepsAndSleep: 'Der Tag kommt auf {{steps}}, nach {{sleep}} Schlaf.',
+    allInside: 'Alles blieb in Ihrem üblichen Bereich.',
+    noneInside: 'Der Tag war anders als sonst. Das kommt ab und zu vor.',
+    someInside_one: '{{count}} von {{total}} Signalen blieb im üblichen Bereich.',
+    someInside_other: '{{count}} von {{total}} Signalen blieben im üblichen Bereich.',
+  },
+  weekSleep: {
+    usual: 'In den letzten sieben Tagen schliefen Sie {{sleep}} pro Nacht, etwa so viel wie sonst.',
+    less: 'In den letzten sieben Tagen schliefen Sie {{sleep}} pro Nacht, {{difference}} weniger als sonst.',
+    more: 'In den letzten sieben Tagen schliefen Sie {{sleep}} pro Nacht, {{difference}} mehr als sonst.',
+  },
+  look: {
+    up: {
+      sleepMin: 'Sie schlafen länger als vor drei Monaten',
+      hrv: 'Ihre HRV ist höher als vor drei Monaten',
+      restingHr: 'Ihr Ruhepuls ist höher als vor drei Monaten',
+      glucose: 'Ihre Glukose ist höher als vor drei Monaten',
+      steps: 'Sie gehen mehr als vor drei Monaten',
+    },
+    down: {
+      sleepMin: 'Sie schlafen weniger als vor drei Monaten',
+      hrv: 'Ihre HRV ist niedriger als vor drei Monaten',
+      restingHr: 'Ihr Ruhepuls ist niedriger als vor drei Monaten',
+      glucose: 'Ihre Glukose ist niedriger als vor drei Monaten',
+      steps: 'Sie gehen weniger als vor drei Monaten',
+    },
+    averages:
+      'Im Tagesschnitt waren es {{from}} in den ersten vier Wochen und {{to}} in den letzten vier.',
+    only: 'Das ist die einzige merkliche Veränderung.',
+    others_one: '{{count}} weiteres Signal hat sich ebenfalls merklich verändert.',
+    others_other: '{{count}} weitere Signale haben sich ebenfalls merklich verändert.',
+    steady: {
+      headline: 'Drei stabile Monate',
+      body: 'Ihre letzten vier Wochen ähneln den ersten vier. Kein Signal hat sich stärker verändert, als es von Tag zu Tag schwankt.',
+    },
+    sparse: {
+      headline: 'Zu wenige Werte für einen Vergleich',
+      body: 'Dafür braucht es je sieben Tage mit Messwerten in den ersten und in den letzten vier Wochen.',
+    },
+  },
+};

@@ -69,22 +69,20 @@ export const reads = {
     heart: 'Your resting heart rate looks like any other night.',
     missing: 'Last night’s sleep hasn’t come in yet.',
   },
-  run: {
-    below: {
-      first: 'One low day is common; a run of them says more.',
-      days: 'That makes {{days}} days in a row below it.',
-      week: 'It has been that way for a week or more.',
-    },
-    above: {
-      first: 'One high day is common; a run of them says more.',
-      days: 'That makes {{days}} days in a row above it.',
-      week: 'It has been that way for a week or more.',
-    },
+  oneDay: {
+    below: 'One low day is common; a run of them says more.',
+    above: 'One high day is common; a run of them says more.',
   },
+  run: {
+    below: 'That makes {{days}} low days in a row.',
+    above: 'That makes {{days}} high days in a row.',
+    week: 'That makes a week or more outside it.',
+  },
+  weekSteps: 'This past week you averaged {{steps}} a day.',
   pace: {
     usual: '{{steps}} by {{time}} is right on your usual pace.',
-    quieter: '{{steps}} by {{time}} makes this a quieter day than usual so far.',
-    busier: '{{steps}} by {{time}} makes this a more active day than usual so far.',
+    below: '{{steps}} by {{time}} makes this a quieter day than usual so far.',
+    above: '{{steps}} by {{time}} makes this a more active day than usual so far.',
     restOfDay: 'If the rest of the day is typical, you’ll end near {{steps}}.',
     total: 'You have taken {{steps}} so far.',
     totalAgainstDay: 'You have taken {{steps}} so far. A whole day is usually {{range}}.',

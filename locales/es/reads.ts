@@ -1,1 +1,136 @@
-export { reads } from '../en/reads';
+import type { reads as english } from '../en/reads';
+import type { Translation } from '../types';
+
+export const reads: Translation<typeof english> = {
+  kinds: { morning: 'Resumen matinal', midday: 'A mitad del día', evening: 'Balance del día' },
+  signals: {
+    sleepMin: 'Sueño',
+    hrv: 'VFC',
+    restingHr: 'Pulso en reposo',
+    glucose: 'Glucosa',
+    steps: 'Pasos',
+  },
+  units: { sleepMin: 'h', hrv: 'ms', restingHr: 'lpm', steps: 'pasos' },
+  stepCount_one: '{{number}} paso',
+  stepCount_other: '{{number}} pasos',
+  hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+  minutes: '{{minutes}}\u00a0min',
+  vitality: 'Vitalidad',
+  vitalityCount: '{{inside}} de {{total}}',
+  vitalityInRange: '{{inside}} de {{total}} en rango',
+  usually: 'Habitual: {{range}}',
+  flags: {
+    wellBelow: 'Bastante por debajo',
+    below: 'Algo por debajo',
+    inside: 'En rango',
+    above: 'Algo por encima',
+    wellAbove: 'Bastante por encima',
+  },
+  positions: {
+    wellBelow: 'bastante por debajo de tu rango habitual',
+    below: 'algo por debajo de tu rango habitual',
+    inside: 'en tu rango habitual',
+    above: 'algo por encima de tu rango habitual',
+    wellAbove: 'bastante por encima de tu rango habitual',
+  },
+  statements: {
+    sleepMin: 'Tus horas de sueño quedaron {{position}}',
+    hrv: 'Tu VFC está {{position}}',
+    restingHr: 'Tu pulso en reposo está {{position}}',
+    glucose: 'Tu glucosa del día está {{position}}',
+    glucoseYesterday: 'Ayer tu glucosa estuvo {{position}}',
+    steps: 'Tus pasos del día quedaron {{position}}',
+    stepsYesterday: 'Ayer tus pasos quedaron {{position}}',
+    stepsSoFar: 'Por ahora, tus pasos están {{position}}',
+  },
+  sentence: '{{statement}}.',
+  betweenSentences: ' ',
+  steady: {
+    morning: 'El día empieza estable',
+    midday: 'Un día estable por ahora',
+    evening: 'Un día estable',
+  },
+  empty: {
+    headline: 'Aún no hay mediciones',
+    body: 'Tus resúmenes empezarán cuando la app de salud del teléfono comparta datos de sueño, pasos o corazón.',
+  },
+  building: {
+    headline: 'Creando tu línea base',
+    body: 'Solo se te compara con tu propio pasado. Cuando una señal tenga {{days}} días de historial, empezarán tus resúmenes.',
+  },
+  waiting: {
+    headline: 'Aún no han llegado las mediciones de hoy',
+    body: 'Tus rangos habituales están listos. Si llevas reloj o anillo, abre su app para que se sincronice.',
+  },
+  night: {
+    all: 'El sueño, la VFC y el pulso en reposo son los de una noche cualquiera.',
+    sleepAndHrv: 'El sueño y la VFC son los de una noche cualquiera.',
+    sleepAndHeart: 'El sueño y el pulso en reposo son los de una noche cualquiera.',
+    hrvAndHeart: 'La VFC y el pulso en reposo son los de una noche cualquiera.',
+    sleep: 'Dormiste más o menos lo de siempre.',
+    hrv: 'Tu VFC es la de una noche cualquiera.',
+    heart: 'Tu pulso en reposo es el de una noche cualquiera.',
+    missing: 'Aún no han llegado los datos de sueño de anoche.',
+  },
+  oneDay: {
+    below: 'Un día bajo es frecuente; varios seguidos dicen más.',
+    above: 'Un día alto es frecuente; varios seguidos dicen más.',
+  },
+  run: {
+    below: 'Van {{days}} días seguidos por debajo.',
+    above: 'Van {{days}} días seguidos por encima.',
+    week: 'Ya va una semana o más fuera de ese rango.',
+  },
+  weekSteps: 'En la última semana diste una media de {{steps}} al día.',
+  pace: {
+    usual: 'Con {{steps}} hasta las {{time}}, vas a tu ritmo habitual.',
+    below: 'Con {{steps}} hasta las {{time}}, el día va más tranquilo de lo habitual.',
+    above: 'Con {{steps}} hasta las {{time}}, el día va más activo de lo habitual.',
+    restOfDay: 'Si el resto del día es como siempre, acabarás cerca de {{steps}}.',
+    total: 'Llevas {{steps}}.',
+    totalAgainstDay: 'Llevas {{steps}}. En un día entero sueles dar {{range}}.',
+    none: 'Hoy no han llegado pasos, así que aún no hay ritmo que comparar.',
+  },
+  recap: {
+    steps: 'El día suma {{steps}}.',
+    stepsAndSleep: 'El día suma {{steps}}, tras {{sleep}} de sueño.',
+    allInside: 'Nada se salió de tu rango habitual.',
+    noneInside: 'Fue un día distinto a los habituales, algo que pasa de vez en cuando.',
+    someInside_one: '{{count}} de tus {{total}} señales se mantuvo en su rango habitual.',
+    someInside_other: '{{count}} de tus {{total}} señales se mantuvieron en su rango habitual.',
+  },
+  weekSleep: {
+    usual: 'En la última semana dormiste {{sleep}} por noche, como de costumbre.',
+    less: 'En la última semana dormiste {{sleep}} por noche, {{difference}} menos de lo habitual.',
+    more: 'En la última semana dormiste {{sleep}} por noche, {{difference}} más de lo habitual.',
+  },
+  look: {
+    up: {
+      sleepMin: 'Duermes más que hace tres meses',
+      hrv: 'Tu VFC es más alta que hace tres meses',
+      restingHr: 'Tu pulso en reposo es más alto que hace tres meses',
+      glucose: 'Tu glucosa es más alta que hace tres meses',
+      steps: 'Caminas más que hace tres meses',
+    },
+    down: {
+      sleepMin: 'Duermes menos que hace tres meses',
+      hrv: 'Tu VFC es más baja que hace tres meses',
+      restingHr: 'Tu pulso en reposo es más bajo que hace tres meses',
+      glucose: 'Tu glucosa es más baja que hace tres meses',
+      steps: 'Caminas menos que hace tres meses',
+    },
+    averages:
+      'La media diaria pasó de {{from}} en las primeras cuatro semanas a {{to}} en las últimas cuatro.',
+    only: 'Es el único cambio notable.',
+    others_one: '{{count}} señal más cambió de forma notable.',
+    others_other: 'Otras {{count}} señales cambiaron de forma notable.',
+    steady: {
+      headline: 'Tres meses estables',
+      body: 'Tus últimas cuatro semanas se parecen a las cuatro primeras. Ninguna señal se movió más de lo que varía de un día a otro.',
+    },
+    sparse: {
+      headline: 'Pocas mediciones para comparar',
+      body: 'Para ver un cambio hacen falta siete días con mediciones tanto en las primeras cuatro semanas como en las últimas.',
+    },
+  },
+};

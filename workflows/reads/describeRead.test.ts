@@ -50,11 +50,17 @@ describe('the morning read', () => {
   });
 
   it('counts a run of low days', () => {
-    expect(body(MORNING, [hrv(38, 36, 34)])).toContain('3 days in a row');
+    expect(body(MORNING, [hrv(38, 36, 34)])).toContain('3 low days in a row');
   });
 
   it('names a second signal that is outside', () => {
     expect(body(MORNING, [hrv(30), sleep(380)])).toContain('Your sleep was a little below');
+  });
+
+  it('looks at the week’s steps for someone who tracks nothing else', () => {
+    expect(body(MORNING, [steps(9000, 100)])).toBe(
+      'This past week you averaged 9,143 steps a day.',
+    );
   });
 
   it('says when the night has not come in', () => {

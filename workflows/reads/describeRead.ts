@@ -16,6 +16,8 @@ export interface ReadWords {
 /** A sentence of a read's body, or null when it has nothing to say. */
 type Sentence = (wording: SignalWording, read: Read) => string | null;
 
+const sideOf = ({ z }: JudgedSignal): 'below' | 'above' => (z < 0 ? 'below' : 'above');
+
 function findJudged(read: Read, type: Signal): JudgedSignal | undefined {
   return read.signals.filter(isJudged).find((signal) => signal.type === type);
 }
@@ -57,19 +59,26 @@ const missingNight: Sentence = ({ t }, { signals }) => {
 };
 
 const run: Sentence = ({ t }, { lead, leadRunDays }) => {
-  if (!lead || leadRunDays === 0) return null;
-  const side = lead.z < 0 ? 'below' : 'above';
-  if (leadRunDays === 1) return t(`reads.run.${side}.first`);
-  if (leadRunDays === LONGEST_RUN_DAYS) return t(`reads.run.${side}.week`);
-  return t(`reads.run.${side}.days`, { days: leadRunDays });
+  if (!lead || leadRunDays < 2) return null;
+  if (leadRunDays === LONGEST_RUN_DAYS) return t('reads.run.week');
+  return t(`reads.run.${sideOf(lead)}`, { days: leadRunDays });
+};
+
+const oneDay: Sentence = ({ t }, { lead, leadRunDays }) =>
+  lead && leadRunDays === 1 ? t(`reads.oneDay.${sideOf(lead)}`) : null;
+
+/** Takes the night's place for someone whose phone counts steps and who wears nothing asleep. */
+const weekOfSteps: Sentence = (wording, { signals, weekMeans }) => {
+  const hasNight = signals.filter(isJudged).some(({ type }) => !buildsOverDay(type));
+  if (hasNight || weekMeans.steps === null) return null;
+  return wording.t('reads.weekSteps', { steps: signalText(wording, 'steps', weekMeans.steps) });
 };
 
 const pace: Sentence = (wording, read) => {
   const { t } = wording;
   const soFar = findJudged(read, 'steps');
   if (soFar?.byHour) {
-    const side = soFar.z < 0 ? 'quieter' : 'busier';
-    return t(`reads.pace.${isInside(soFar) ? 'usual' : side}`, {
+    return t(`reads.pace.${isInside(soFar) ? 'usual' : sideOf(soFar)}`, {
       steps: signalText(wording, 'steps', soFar.value),
       time: hourText(wording, soFar.byHour),
     });
@@ -106,20 +115,20 @@ const tally: Sentence = ({ t }, { vitalityIn, vitalityTotal }) => {
   return t('reads.recap.someInside', { count: vitalityIn, total: vitalityTotal });
 };
 
-const weekOfSleep: Sentence = (wording, { signals, weekSleepMin }) => {
+const weekOfSleep: Sentence = (wording, { signals, weekMeans }) => {
   const baseline = signals.find(({ type }) => type === 'sleepMin')?.baseline;
-  if (!baseline || weekSleepMin === null) return null;
-  const difference = weekSleepMin - baseline.mean;
+  if (!baseline || weekMeans.sleepMin === null) return null;
+  const difference = weekMeans.sleepMin - baseline.mean;
   const side = difference < 0 ? 'less' : 'more';
   return wording.t(`reads.weekSleep.${Math.abs(difference) < SAME_SLEEP_MIN ? 'usual' : side}`, {
-    sleep: signalText(wording, 'sleepMin', weekSleepMin),
+    sleep: signalText(wording, 'sleepMin', weekMeans.sleepMin),
     difference: signalText(wording, 'sleepMin', Math.abs(difference)),
   });
 };
 
 /** Morning is about recovery, midday about momentum, and evening is the recap. */
 const BODIES: Record<Read['kind'], Sentence[]> = {
-  morning: [missingNight, usualNight, run, nextFurthest],
+  morning: [run, usualNight, oneDay, nextFurthest, weekOfSteps, missingNight],
   midday: [pace, restOfDay, nextFurthest],
   evening: [dayInNumbers, tally, nextFurthest, weekOfSleep],
 };
