@@ -1,1 +1,3 @@
-export const handoutScreens = {};
+import { HandoutScreen } from './HandoutScreen';
+
+export const handoutScreens = { Handout: HandoutScreen };

@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 import type { Timestamp } from '../calendar';
+import type { Handout } from './types';
 
 /** Only the token's holder can name this id, so the service needs no secret to know the owner. */
 export function linkIdOf(ownerToken: string): string {
@@ -14,4 +15,12 @@ export function linkUrlOf(serviceUrl: string, id: string, key: Uint8Array): stri
 
 export function isUnexpired(expiresAt: Timestamp | null, now: Date): boolean {
   return expiresAt !== null && new Date(expiresAt) > now;
+}
+
+export type LinkState = 'none' | 'live' | 'expired' | 'revoked';
+
+export function linkStateOf({ linkUrl, linkExpiresAt, revoked }: Handout, now: Date): LinkState {
+  if (revoked) return 'revoked';
+  if (!linkUrl) return 'none';
+  return isUnexpired(linkExpiresAt, now) ? 'live' : 'expired';
 }

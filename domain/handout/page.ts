@@ -1,5 +1,6 @@
 import type { Language } from '../language';
 import type { Paper } from '../settings';
+import { SECTIONS, type SectionName } from './types';
 
 /** In points, of which there are 72 to the inch. */
 export const PAPER_SIZES: Record<Paper, { width: number; height: number }> = {
@@ -37,7 +38,10 @@ export interface MedicationLine {
 export interface TrendLine {
   name: string;
   average: string;
+  /** The average of the period before, with the direction when the change is notable. */
   before: string;
+  /** Both periods, a value a day. Null is a day without one. */
+  days: (number | null)[];
 }
 
 /** A handout put into words. All of it is plain text, and an empty text is not shown. */
@@ -57,4 +61,8 @@ export interface Page {
   medications: Section<MedicationLine>;
   trends: Section<TrendLine>;
   disclaimer: string;
+}
+
+export function sectionsOn(page: Page): SectionName[] {
+  return SECTIONS.filter((name) => page[name].entries.length > 0 || page[name].more !== '');
 }

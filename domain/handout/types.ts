@@ -15,6 +15,9 @@ export const SECTIONS = [
 
 export type SectionName = (typeof SECTIONS)[number];
 
+/** The name is never shortened, so it must leave the page some room. */
+export const MAX_NAME_LENGTH = 100;
+
 export interface HandoutChoices {
   /** The patient's name, or nothing. */
   name: string;

@@ -16,6 +16,7 @@ function render() {
   element('sheet').ariaLabel = strings.handout;
   element('download').download = `${strings.handout}.pdf`;
 
+  document.querySelector('main').ariaBusy = state === 'opening';
   const message = strings.messages[state];
   element('title').textContent = message?.title;
   element('line').textContent = message?.line;

@@ -23,9 +23,15 @@ export function createFakeLinks(clock: Pick<Clock, 'now'>) {
     requests,
     setDown: (down: boolean) => void (line = down ? deadLine : clearLine),
     setLine: (next: Line) => void (line = next),
+    /** How many of the uploads that were ever sent can still be downloaded. */
+    async countHosted() {
+      const urls = [...new Set(requests.map(({ url }) => url))];
+      const answers = await Promise.all(urls.map((url) => routes.request(url)));
+      return answers.filter(({ ok }) => ok).length;
+    },
     /** What a clinician gets from a link: the PDF, or the service's words. */
     async open(link: string) {
-      const [, id, key] = /#(\w{32})(\w{64})$/.exec(link);
+      const [, id = '', key = ''] = /#(\w{32})(\w{64})$/.exec(link) ?? [];
       const response = await routes.request(`/handouts/${id}`);
       if (!response.ok) return response.text();
       const sealed = new Uint8Array(await response.arrayBuffer());
