@@ -8,6 +8,7 @@ import { NativeDatePicker } from '@/components/fields/NativeDatePicker';
 import { createDatabase } from '@/db/database';
 import { createAiClient } from '@/services/ai/client';
 import { createHttpTransport } from '@/services/ai/httpTransport';
+import { repeatInBackground } from '@/services/background/repeatInBackground';
 import { expoCipher } from '@/services/cipher/expoCipher';
 import { systemClock } from '@/services/clock/systemClock';
 import { createExpoDevice } from '@/services/device/expoDevice';
@@ -28,6 +29,7 @@ import { systemSharing } from '@/services/sharing/systemSharing';
 import { createExpoSqliteDriver } from '@/services/sqlite/expoSqliteDriver';
 import { systemSurfaces } from '@/services/surfaces/systemSurfaces';
 import type { Services } from '@/services/types';
+import { refreshInBackground } from '@/workflows/surfaces/refreshInBackground';
 
 const dataFolder = new Directory(Paths.document, 'nadilo');
 keepOutOfBackups(dataFolder);
@@ -56,5 +58,6 @@ const services: Services = {
 };
 const controls = { DatePicker: NativeDatePicker };
 
+repeatInBackground(() => refreshInBackground(services));
 void preventAutoHideAsync();
 registerRootComponent(() => <App services={services} controls={controls} />);

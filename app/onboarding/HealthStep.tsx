@@ -28,7 +28,8 @@ export function HealthStep(): ReactNode {
   const ask = useAction(async () => {
     // The app is useful without a health store, and Today explains how to connect one later.
     await health.requestAccess(METRIC_TYPES).catch(() => undefined);
-    navigation.navigate('AiStep');
+    // Health Connect's prompt also ends when its privacy link opens our page over this one.
+    if (navigation.isFocused()) navigation.navigate('AiStep');
   });
   return (
     <StepFrame

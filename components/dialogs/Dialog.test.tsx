@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { press } from '@/test/app';
 import { renderPart } from '@/test/renderPart';
 import { Dialog } from './Dialog';

@@ -29,7 +29,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactNode {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={[styles.box, { backgroundColor: colors.card }]}
+        style={{ paddingLeft: 38, paddingRight: TOUCH_TARGET, backgroundColor: colors.card }}
       />
       <View style={styles.icon}>
         <Icon name="search-outline" size={17} tone="muted" />
@@ -52,7 +52,6 @@ export function SearchField({ label, value, onChangeText }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  box: { paddingLeft: 38, paddingRight: TOUCH_TARGET },
   icon: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -14,7 +14,8 @@ export interface TextBoxProps extends TextInputProps {
 export function boxSurface(colors: Colors, outline: keyof Colors = 'border'): TextStyle {
   return {
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.md,
     paddingVertical: 10,
     backgroundColor: colors.field,
     borderColor: colors[outline],

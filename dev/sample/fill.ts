@@ -7,6 +7,7 @@ import { timestamp } from '@/workflows/time';
 import { launchParameters, scenario } from '../scenario';
 import { fillHealth } from './health';
 import { fillJournal } from './journal';
+import { fillLabs, fillManyLabs } from './labs';
 
 /** Gives an app that has never been used the scenario's data. One in use is left alone. */
 export async function fillWithSamples(services: Services): Promise<void> {
@@ -23,5 +24,6 @@ export async function fillWithSamples(services: Services): Promise<void> {
   if (data === 'empty') return;
 
   await fillHealth(services);
+  await (data === 'tenYears' ? fillManyLabs(services) : fillLabs(services));
   await fillJournal(services);
 }

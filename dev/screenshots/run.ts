@@ -82,7 +82,7 @@ async function picture(browser: Browser, address: string, scene: Scene): Promise
     complain(error);
   }
   await page.waitForTimeout(SETTLE_MS);
-  await page.screenshot({ path: join(options.out, `${scene.name}.png`) });
+  await page.screenshot({ animations: 'disabled', path: join(options.out, `${scene.name}.png`) });
   await page.close();
 }
 
