@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import type { Conversation } from '@/domain/ai/conversation';
 import type { Database } from '../database';
 import { conversations, messages } from '../schema/ai';
@@ -6,23 +6,16 @@ import { writeAll } from '../writes';
 
 export type StoredMessage = typeof messages.$inferSelect;
 export type NewMessage = typeof messages.$inferInsert;
-export type ListedConversation = Conversation & { lastReply: string | null };
 
 /** The one that was last written in comes first. */
 export function listConversations(
   db: Database,
   limit: number,
   after: Conversation | null = null,
-): Promise<ListedConversation[]> {
+): Promise<Conversation[]> {
   const { id, updatedAt } = conversations;
-  const lastReply = db
-    .select({ text: messages.text })
-    .from(messages)
-    .where(eq(messages.conversationId, id))
-    .orderBy(desc(messages.sequence))
-    .limit(1);
   return db
-    .select({ ...getTableColumns(conversations), lastReply: sql<string | null>`${lastReply}` })
+    .select()
     .from(conversations)
     .where(after ? sql`(${updatedAt}, ${id}) < (${after.updatedAt}, ${after.id})` : undefined)
     .orderBy(desc(updatedAt), desc(id))

@@ -2,12 +2,11 @@ import { fetch } from 'expo/fetch';
 import type { AiAccount } from '@/domain/ai/account';
 import { AiError } from '@/domain/ai/state';
 import { HOUR_MS, MINUTE_MS } from '@/domain/calendar';
-import { createAiClient } from '@/services/ai/client';
 import { createHttpTransport } from '@/services/ai/httpTransport';
 import type { AiCall, AiClient, AiTransport } from '@/services/ai/types';
 import type { Clock } from '@/services/clock/types';
 import { scenario, type Scenario } from '../scenario';
-import { chatAnswer, explainAnswer, writeAnswer } from './aiAnswers';
+import { answeringOver } from './aiAnswers';
 
 export const STAND_IN_MODELS = ['claude-sonnet-5', 'claude-haiku-4-5', 'claude-opus-5'] as const;
 
@@ -71,21 +70,9 @@ const fetchFromAnywhere: typeof globalThis.fetch = (url, options) => {
   return fetch(url, { ...options, headers });
 };
 
-/** The app's own client, over a wire that follows the scenario. */
 export function createScenarioAi(clock: Clock): AiClient {
-  function clientFor({ key }: AiAccount, reply = ''): AiClient {
+  return answeringOver(({ key }, answer) => {
     const real = scenario.get().ai === 'real' && key !== SAMPLE_ACCOUNT.key;
-    return createAiClient(
-      real ? createHttpTransport(fetchFromAnywhere, clock) : transportSaying(reply, clock),
-    );
-  }
-  return {
-    listModels: (account) => clientFor(account).listModels(account),
-    write: (summary, kind, call) =>
-      clientFor(call.account, writeAnswer(summary, kind, call.language)).write(summary, kind, call),
-    chat: (messages, context, call) =>
-      clientFor(call.account, chatAnswer(context, call.language)).chat(messages, context, call),
-    explain: (item, call) =>
-      clientFor(call.account, explainAnswer(item, call.language)).explain(item, call),
-  };
+    return real ? createHttpTransport(fetchFromAnywhere, clock) : transportSaying(answer, clock);
+  });
 }

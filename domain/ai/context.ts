@@ -1,4 +1,5 @@
 import type { Signal } from '../health/types';
+import type { Tag } from '../journal/tags';
 import type { JudgedSignal } from '../reads/signals';
 import type { ConfirmedText } from '../redaction/confirmedText';
 import type { LabOutcome, Summary } from './summaries';
@@ -7,7 +8,7 @@ import type { LabOutcome, Summary } from './summaries';
 export type Source =
   | { kind: 'signal'; type: Signal; latest: JudgedSignal | null }
   | { kind: 'lab'; ids: string[] }
-  | { kind: 'notes'; ids: string[] };
+  | { kind: 'tag'; tag: Tag; ids: string[] };
 
 /** A summary that the user has agreed to send. */
 export interface ContextItem {

@@ -17,7 +17,9 @@ const PAUSES = {
 export type Pause = keyof typeof PAUSES;
 
 /** These belong to one request and block nothing. `notAccepted` is an unknown model, for instance. */
-export type RequestFailure = 'refused' | 'malformed' | 'notAccepted';
+const REQUEST_FAILURES = ['refused', 'malformed', 'notAccepted', 'notSaved'] as const;
+
+export type RequestFailure = (typeof REQUEST_FAILURES)[number];
 
 export type AiFailure = Pause | RequestFailure | 'offline' | 'cancelled';
 
@@ -41,7 +43,12 @@ export class AiError extends Error {
 export const isPause = (failure: AiFailure): failure is Pause => failure in PAUSES;
 
 export function isRequestFailure(failure: AiFailure): failure is RequestFailure {
-  return failure === 'refused' || failure === 'malformed' || failure === 'notAccepted';
+  return REQUEST_FAILURES.some((own) => own === failure);
+}
+
+/** The client throws only `AiError`, so anything else came from the phone's storage. */
+export function failureOf(error: unknown): AiFailure {
+  return error instanceof AiError ? error.failure : 'notSaved';
 }
 
 export function workingState(now: Timestamp): AiState {

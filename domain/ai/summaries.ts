@@ -49,9 +49,11 @@ export interface LabSummary {
   outcomes: LabOutcome[];
 }
 
-export interface TagsSummary {
-  kind: 'tags';
-  days: { daysAgo: number; tags: Tag[] }[];
+interface TagSummary {
+  kind: 'tag';
+  tag: Tag;
+  /** The days whose notes have it. */
+  daysAgo: number[];
 }
 
-export type Summary = SignalSummary | LabSummary | TagsSummary;
+export type Summary = SignalSummary | LabSummary | TagSummary;

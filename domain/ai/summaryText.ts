@@ -57,10 +57,7 @@ export function summaryText(summary: Summary): string {
       return list(SIGNAL_NAMES[summary.type], signalLines(summary));
     case 'lab':
       return list(`Lab test: ${summary.name}`, summary.outcomes.map(outcomeLine));
-    case 'tags':
-      return list(
-        'Journal tags',
-        summary.days.map(({ daysAgo, tags }) => `${ageText(daysAgo)}: ${tags.join(', ')}`),
-      );
+    case 'tag':
+      return list(`Journal tag: ${summary.tag}`, summary.daysAgo.map(ageText));
   }
 }

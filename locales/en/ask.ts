@@ -1,1 +1,40 @@
-export const ask = {};
+export const ask = {
+  subtitle: 'Your conversations',
+  new: 'New',
+  newTitle: 'New conversation',
+  emptyTitle: 'Ask about your data',
+  emptyLine: 'Answers draw on your own history. You see what will be sent before it leaves.',
+  draft: 'Draft',
+  field: 'Your question',
+  send: 'Send',
+  tooLong: 'That’s too long for one question. Shorten it to {{limit}} characters.',
+  sentAs: 'Sent as',
+  copy: 'Copy',
+  copied: 'Copied',
+  stopped: 'You stopped this reply.',
+  withdrawn: 'This drew on a record that you deleted, so it won’t be sent again.',
+  toLatest: 'Go to the latest message',
+  options: 'Rename or delete',
+  conversation: 'Conversation',
+  name: 'Title',
+  suggestions: {
+    recovery: 'How well have I recovered this week?',
+    sleep: 'How has my sleep been lately?',
+    changes: 'What has changed over the long run?',
+    labs: 'Which lab results should I ask about?',
+  },
+  about: {
+    read: 'What should I make of my latest read?',
+    sleepMin: 'What should I make of my sleep?',
+    hrv: 'What should I make of my HRV?',
+    restingHr: 'What should I make of my resting heart rate?',
+    glucose: 'What should I make of my glucose?',
+    steps: 'What should I make of my steps?',
+  },
+  emergency: {
+    medical:
+      'This could be an emergency. Call your local emergency number now, and don’t wait for an answer here.',
+    selfHarm:
+      'You don’t have to face this alone. Call your local emergency number or a crisis line now, or tell someone you trust.',
+  },
+};
