@@ -14,6 +14,7 @@ import { SummaryChips, type SummaryChip } from './SummaryChips';
 import { useDrafts } from './useDrafts';
 
 const LONGEST_IN_A_CARD = 600;
+const MOST_TEXTS_IN_A_CARD = 2;
 
 export interface Confirmation {
   /** In the order in which they were given. */
@@ -59,6 +60,7 @@ export function RedactionPreview({
   return (
     <Dialog
       title={t('redaction.title')}
+      fullScreen={length > LONGEST_IN_A_CARD || texts.length > MOST_TEXTS_IN_A_CARD}
       dirty={review.edited}
       onClose={onClose}
       footer={

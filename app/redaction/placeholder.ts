@@ -8,7 +8,8 @@ function offsetWords({ unit, count }: Offset, t: TFunction): string {
 
 /** What stands in for hidden words: `[NAME]`, `[NAME 2]`, `[249 days ago]`. */
 export function placeholderFor(
-  { kind, number, offset }: Pick<Finding, 'kind' | 'number' | 'offset'>,
+  { kind, offset }: Pick<Finding, 'kind' | 'offset'>,
+  number: number,
   t: TFunction,
 ): string {
   if (offset) return `[${offsetWords(offset, t)}]`;

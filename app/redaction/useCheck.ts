@@ -1,5 +1,6 @@
 import { useWording } from '@/components/wording';
-import { addMarks, type Draft } from '@/domain/redaction/draft';
+import type { Draft } from '@/domain/redaction/draft';
+import { hideFindings } from '@/domain/redaction/hideFindings';
 import { useToday } from '@/hooks/useClock';
 import { useSettings } from '@/hooks/useSettings';
 import { useStored } from '@/hooks/useStored';
@@ -23,15 +24,7 @@ export function useCheck(): Check | undefined {
   return (drafts) => {
     const sources = drafts.map((draft) => draft.source);
     const findings = findIdentifiers(sources, { today, language, hiddenWords });
-    return drafts.map((draft, index) => {
-      const marks = (findings[index] ?? []).map((finding) => ({
-        start: finding.start,
-        end: finding.end,
-        placeholder: placeholderFor(finding, t),
-        hidden: true,
-      }));
-      return addMarks(draft, marks);
-    });
+    return hideFindings(drafts, findings, (finding, number) => placeholderFor(finding, number, t));
   };
 }
 

@@ -32,7 +32,7 @@ export function useDrafts(sources: string[]): Review {
     edited: edits !== 'none',
     hidMore: edits === 'hidMore',
     toggle(draft, piece) {
-      const placeholder = placeholderFor({ kind: 'word', number: 1 }, t);
+      const placeholder = placeholderFor({ kind: 'word' }, 1, t);
       setDrafts(drafts && togglePiece(drafts, draft, piece, placeholder));
     },
     edit(index, text) {

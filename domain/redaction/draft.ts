@@ -1,4 +1,5 @@
 /** A text under review in the preview, and what a tap or an edit does to it. */
+import { mergeByPriority } from './merge';
 import type { Range } from './types';
 
 export interface Mark extends Range {
@@ -27,31 +28,9 @@ export function outputOf(draft: Draft): string {
   return output + draft.source.slice(position);
 }
 
-const FIRST_TO_LAST_LETTER = /[\p{L}\p{N}](?:.*[\p{L}\p{M}\p{N}])?/su;
-
-/** The parts of `mark` that hold letters or digits and are not yet `taken`. */
-function freeParts(mark: Mark, source: string, taken: Uint8Array): Mark[] {
-  if (!taken.subarray(mark.start, mark.end).includes(1)) return [mark];
-  const parts: Mark[] = [];
-  let from = mark.start;
-  for (let index = mark.start; index <= mark.end; index += 1) {
-    if (index < mark.end && !taken[index]) continue;
-    const letters = FIRST_TO_LAST_LETTER.exec(source.slice(from, index));
-    if (letters) {
-      const start = from + letters.index;
-      parts.push({ ...mark, start, end: start + letters[0].length });
-    }
-    from = index + 1;
-  }
-  return parts;
-}
-
 /** Adds marks where the draft has none, so that the user's earlier choices stand. */
 export function addMarks({ source, marks }: Draft, added: Mark[]): Draft {
-  const taken = new Uint8Array(source.length);
-  for (const { start, end } of marks) taken.fill(1, start, end);
-  const parts = added.flatMap((mark) => freeParts(mark, source, taken));
-  return { source, marks: [...marks, ...parts].sort((a, b) => a.start - b.start) };
+  return { source, marks: mergeByPriority(source, [...marks, ...added]) };
 }
 
 /** How many characters two texts share at their start and, after those, at their end. */

@@ -21,12 +21,11 @@ export interface Offset {
 export interface Span extends Range {
   kind: Kind;
   offset?: Offset;
+  /** The same for all spans that stand for one person or thing. Without it, their text decides. */
+  identity?: string;
 }
 
-/** Spans that stand for the same person or thing share a number, which counts from 1 in each kind. */
-export interface Finding extends Span {
-  number: number;
-}
+export type Finding = Span & { identity: string };
 
 export interface RedactionOptions {
   today: IsoDate;

@@ -1,0 +1,105 @@
+/** Medical words that could pass for names. They stay, since the answer depends on them. */
+import type { Vocabulary } from './vocabulary';
+
+/** Names that mean a condition, a sign or a method unless a title or a given name goes with them. */
+export const EPONYMS = `achilles addison alzheimer apgar asperger babinski baker barr barré barrett
+  barthel bartholin basedow bechterew becker behçet bell bence biermer billroth blumberg bouchard bowen
+  braden braxton breslow bristol broca brugada budd burkitt castleman chagas charcot cheyne chiari churg
+  cockcroft colles conn coombs creutzfeldt crohn cushing danlos doppler douglas down dressler duchenne
+  dupuytren ehlers epley epstein ewing fabry fallot fanconi foley fontaine fournier framingham
+  friedewald gaucher gault giemsa gilbert glasgow gleason goodpasture gougerot graves guillain hartmann
+  hashimoto heberden heimlich henoch hicks hirschsprung hodgkin holter horner horton hunt huntington
+  jakob kaposi karnofsky kawasaki kegel kirschner klinefelter korsakoff langerhans lasègue leiden lewy
+  lyme lynch mallory mantoux marfan mcburney meckel ménière merkel mohs morton neelsen nissen osgood
+  osler paget papanicolaou parkinson perthes peyronie pfeiffer pick prader pugh quervain quincke
+  raynaud reiter rett reye ringer romberg roux scheuermann schlatter schönlein schwann sertoli sjögren
+  snellen sudeck takayasu tanner tietze tourette trendelenburg valsalva waldenström wegener
+  wernicke westergren whipple widal willebrand wilms ziehl zollinger`;
+
+/** "Wilson disease", "Wells score". */
+export const AFTER_AN_EPONYM: Vocabulary = {
+  en: `disease syndrome disorder sign score scores scale criteria index test reflex maneuver manoeuvre
+    palsy lymphoma sarcoma tumor tumour cyst ulcer fracture hernia neuroma thyroiditis esophagus
+    oesophagus phenomenon classification stage staging grade class procedure protocol formula equation
+    rule triad virus fever cell cells diet method risk coma study trial catheter stain ataxia anemia
+    effect dystrophy contracture angina aphasia encephalopathy node nodes questionnaire wort`,
+  de: `syndrom krankheit test zeichen skala kriterien lymphom sarkom zyste fraktur klassifikation stadium
+    operation katheter sonde drainage färbung versuch handgriff phänomen effekt`,
+  hi: 'रोग सिंड्रोम टेस्ट वायरस',
+};
+
+/** "Morbus Wilson", "maladie de Still". */
+export const BEFORE_AN_EPONYM: Vocabulary = {
+  fr: `maladie syndrome signe score échelle test critères classification stade manœuvre kyste sonde
+    thyroïdite lymphome indice formule intervention type phénomène`,
+  de: 'morbus typ stadium operation op klassifikation',
+  es: `enfermedad signo escala índice prueba criterios clasificación estadio maniobra técnica tinción
+    quiste tumor linfoma sarcoma células sonda catéter cápsula conducto glándula ligamento membrana
+    espacio saco ángulo fascia asa método tipo mal úlcera tríada incisión intervención fenómeno`,
+};
+
+/** A letter after these is no initial. */
+export const LETTERED: Vocabulary = {
+  any: `vitamin vitamine vitamina vit hepatitis hépatite hep type typ tipo group groupe gruppe grupo
+    stage stade stadium estadio grade grad grado class protein protéine proteína factor influenza
+    strep child plan cystatin`,
+};
+
+export const BEFORE_A_MEDICINE: Vocabulary = {
+  en: 'take takes taking took prescribed dose_of mg_of mg started_on switched_to allergic_to using inject',
+  fr: 'prends prend prendre pris sous prescrit prends_du mg_de',
+  de: 'nehme nehme_ich nimmt',
+  es: 'tomo toma tomar tomando tomé recetó recetaron tratamiento_con mg_de',
+};
+
+/** The stems of generic drug names, and the endings of clinical words. */
+export const MEDICAL_ENDINGS = `mab nib pril sartan olol dipine dipin dipino statin statine statina
+  azole azol cillin cilline cilina mycin mycine micina oxacin oxacine oxacino cycline formin formine
+  formina gliptin gliflozin tide tida azepam zolam oxetine oxetin pram triptan setron semide semid
+  thiazide sone solone xaban parin parine parina profen profeno fenac coxib caine caína codone adol
+  vir lukast terol tidine tadine rizine pentin thyroxine thyroxin tiroxina dronate itis osis iasis
+  emia émie ämie uria urie pathy pathie patía ectomy tomie tomía tomy scopy scopie skopie scopia
+  graphy graphie grafie grafía plasty plastie plastia plasia plasie algia algie penia pénie logy logie
+  logía therapie terapia cyte cytes zyten citos globin globina globulin coccus bacter bacterium
+  bacillus karzinom carcinoma nom noma`;
+
+export const MEDICINES = `abilify actos adalat adderall adiro advair advil aldactone aleve allegra
+  almax amaryl ambien anoro arava arcoxia aricept armour aspégic aspirin aspirina atarax ativan
+  atrovent augmentin augmentine avastin azithral bactrim becosules beloc benadryl bepanthen betadine
+  breo brilinta brufen buscapina buscopan calpol cardizem celebrex celexa cialis cipralex cipro
+  clamoxyl claritin clexane clomid combiflam concerta concor cordarone coreg cosentyx coumadin
+  coversyl cozaar crestor crocin cymbalta dafalgan daflon dalsy depakine depakote diamicron diflucan
+  digene diovan doliprane dolo dulcolax dupixent ecosprin efferalgan effexor eliquis ellipta eltroxin
+  enantyum enbrel entresto epipen euthyrox eutirox farxiga femara fiasp flagyl flomax flonase forxiga
+  fosamax frenadol galvus gaviscon gelocatil glucophage glycomet humalog humira humulin ibu imitrex
+  imodium inexium insulin insulina invokana janumet januvia jardiance kardégic keflex keppra keytruda
+  klonopin kyleena lamictal lantus lasilix lasix levemir levothyrox levoxyl lexapro lexatin lexomil
+  lipitor lithium lixiana lopressor lovenox lunesta lyrica macrobid marcumar medrol melatonin
+  metamizol methotrexate miralax mirena moderna motrin mounjaro mucinex neurontin nexium nolotil
+  norco norvasc novalgin novolog novorapid nurofen omez orfidal otezla ozempic pantocid pantozol
+  paracetamol paxil paxlovid pepcid percocet pfizer plaquenil plavix pradaxa premarin previscan
+  prilosec prolia protonix prozac remicade repatha rinvoq ritalin rivotril rybelsus saridon saxenda
+  seretide seroquel sertralin sertralina sertraline shelcal sinemet singulair sintrom skyrizi smecta
+  soma sonata spasfon spiriva stelara suboxone sudafed symbicort synthroid tahor tamiflu tardyferon
+  tavor tegretol telma tempra thyronorm topamax toprol torem toujeo trajenta trankimazin trelegy
+  tresiba trulicity tums tylenol valium valtrex ventolin ventoline viagra vicodin victoza vigantol
+  voltaren voltarène vyvanse warfarin wegovy wellbutrin xanax xarelto xeloda xolair yaz zantac
+  zepbound zestril zetia zithromax zocor zofran zoloft zyloric zyprexa zyrtec`;
+
+export const MEDICAL_WORDS: Vocabulary = {
+  any: `alt ast alp ggt ldl hdl tsh crp esr egfr gfr bun psa inr hrv rhr bmi ecg ekg eeg mri mrt irm tac
+    ct pet cbc mcv mch rdw iga igg igm ige anca cea copd epoc gerd ibs pcos adhd hiv vih hpv uti
+    cpap dexa rem covid sars hb rr bp keto paleo yoga pilates zumba cardio omega alfa alpha beta gamma
+    delta anti aloe ginkgo ginseng senna arnica valeriana ashwagandha moringa chia quinoa kefir
+    candida salmonella listeria giardia chlamydia klebsiella pseudomonas escherichia coli pylori
+    aureus herpes zoster lupus angina aura aorta vena cava colon retina cornea tibia fibula ulna
+    patella mamma fascia vertigo tinnitus rosacea alopecia apnea edema eczema asthma asma malaria
+    dengue rubella diabetes mellitus ferritin albumin bilirubin cortisol biotin lipase amylase urea
+    serum plasma zinc selen max min oral nasal renal vital lateral distal basal`,
+  en: 'blood heart liver kidney sleep pain fever cough rash sugar iron pulse stroke cancer normal',
+  de: 'fieber husten schnupfen zucker eisen puls leber niere lunge magen bauch rücken blut befund krebs becken mio',
+  es: 'dolor fiebre tos sangre orina hierro mama alta',
+  hi: `शुगर थायराइड थायरॉइड इंसुलिन मेटफॉर्मिन पैरासिटामोल विटामिन कैल्शियम आयरन हीमोग्लोबिन कोलेस्ट्रॉल डेंगू मलेरिया
+    टाइफाइड कोरोना कोविड माइग्रेन अस्थमा दमा एनीमिया निमोनिया डायबिटीज़ मधुमेह कैंसर किडनी लिवर डोलो क्रोसिन
+    एलर्जी प्रोटीन सीरम हर्निया पीलिया गठिया मिर्गी अश्वगंधा त्रिफला गिलोय`,
+};

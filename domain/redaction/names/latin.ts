@@ -1,0 +1,94 @@
+import { wordAfter, type Passage, type Word } from '../text/passage';
+import { isFieldName } from '../text/phrases';
+import { isAnnouncedName, isHintedName } from './cued';
+import { AFTER_A_PERSON, DOUBTFUL_TITLES, fillsNameField } from './cues';
+import {
+  capitalsTell,
+  couldBeName,
+  isInitial,
+  isParticle,
+  looksLikeName,
+  meansNothingElse,
+  namesACondition,
+  namesAMedicine,
+} from './likeness';
+import { isAbbreviation, isLoneName } from './lone';
+import { opensNamePair } from './pairs';
+
+const MOST_WORDS = 7;
+const SHORTEST_UNLISTED_SURNAME = 5;
+const AFTER_A_LETTER = /^(?:\.?[ -]?|')$/;
+
+interface Name {
+  first: Word;
+  words: Word[];
+  isAnnounced: boolean;
+}
+
+const lacksSurname = ({ words }: Name): boolean =>
+  words.every((word) => word.entry.isGiven || word.key.length === 1);
+
+function isJoined({ previous, gap }: Word): boolean {
+  return previous?.key.length === 1 ? AFTER_A_LETTER.test(gap) : gap === ' ' || gap === '-';
+}
+
+function continuesInLowerCase(name: Name, word: Word): boolean {
+  const { isListed, isSurname, isFunction, isReserved } = word.entry;
+  if (meansNothingElse(word) && isListed) return true;
+  if (name.first.shape !== 'lower' || !lacksSurname(name) || isFunction || isReserved) return false;
+  const endsPhrase = wordAfter(word)?.entry.isFunction ?? true;
+  if (meansNothingElse(word)) return endsPhrase && word.key.length >= SHORTEST_UNLISTED_SURNAME;
+  return isSurname && (name.isAnnounced ? endsPhrase : !wordAfter(word));
+}
+
+function continuesWithCapital(passage: Passage, name: Name, word: Word): boolean {
+  const { isListed, isMedical } = word.entry;
+  if (!couldBeName(word)) return false;
+  if (isListed || word.gap === '-') return true;
+  if (isFieldName(word) || isMedical || DOUBTFUL_TITLES.startingAt(word)) return false;
+  if (isAbbreviation(word)) return name.isAnnounced || name.first.shape === 'upper';
+  if (looksLikeName(word)) return true;
+  // An ordinary word can be a surname, as in "Anna Pepper". In German it is likelier a noun.
+  return capitalsTell(passage)
+    ? name.isAnnounced || lacksSurname(name)
+    : name.isAnnounced && lacksSurname(name);
+}
+
+function continuesName(passage: Passage, name: Name, word: Word): boolean {
+  if (namesAMedicine(passage, word) || AFTER_A_PERSON.startingAt(word, passage.languages))
+    return false;
+  if (isInitial(word)) return !/^(?:i[^.]|n°)/.test(passage.text.slice(word.start, word.end + 1));
+  return word.shape === 'lower'
+    ? continuesInLowerCase(name, word)
+    : continuesWithCapital(passage, name, word);
+}
+
+/** The given name in "DUPONT, Marie". */
+function followsSurname({ first, words, isAnnounced }: Name, word: Word): boolean {
+  if (word.gap !== ', ' || words.length > 2 || !looksLikeName(word) || isFieldName(word))
+    return false;
+  if (first.shape === 'upper' || fillsNameField(first)) return !AFTER_A_PERSON.startingAt(word);
+  return word.entry.isGiven && !first.entry.isGiven && !isAnnounced;
+}
+
+function opensUnannouncedName(passage: Passage, word: Word): boolean {
+  if (isHintedName(passage, word)) return true;
+  if (!isLoneName(passage, word) && !opensNamePair(passage, word)) return false;
+  return !namesACondition(passage, word) && !namesAMedicine(passage, word);
+}
+
+/** The words of the name in Latin letters that starts at `first`, if one does. */
+export function latinNameAt(passage: Passage, first: Word): Word[] {
+  const isAnnounced = isAnnouncedName(passage, first);
+  if (!isAnnounced && !opensUnannouncedName(passage, first)) return [];
+
+  const name = { first, words: [first], isAnnounced };
+  let word = first.next;
+  for (let count = 1; word && count < MOST_WORDS; count += 1, word = word.next) {
+    const joined = isJoined(word);
+    if (joined ? continuesName(passage, name, word) : followsSurname(name, word))
+      name.words.push(word);
+    else if (!joined || !isParticle(word)) break;
+  }
+  return name.words.every((part) => part.shape === 'lower' && isParticle(part)) ? [] : name.words;
+}

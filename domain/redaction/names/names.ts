@@ -1,0 +1,72 @@
+import { isCapitalised, opensSentence, wordBefore, type Passage, type Word } from '../text/passage';
+import { spanOf, termsOf } from '../text/patterns';
+import type { Span } from '../types';
+import { devanagariNameAt } from './devanagari';
+import { latinNameAt } from './latin';
+import { isEponym, isParticle, namesACondition } from './likeness';
+
+/** These are read as part of the name. Longer titles stay, since they say who is meant. */
+const SHORT_TITLES = new Set(['dr', 'dra', 'mr', 'mrs', 'ms']);
+const BEFORE_A_DIAGNOSIS = new Set(termsOf('has have with hat habe an tiene tengo'));
+
+interface Person {
+  identity: string;
+  keys: string[];
+}
+
+function namesIn(passage: Passage): Word[][] {
+  const names: Word[][] = [];
+  for (let word = passage.words[0]; word; word = word.next) {
+    if (word.shape === 'number') continue;
+    const name: Word[] =
+      word.shape === 'devanagari' ? devanagariNameAt(passage, word) : latinNameAt(passage, word);
+    if (name.length > 0) names.push(name);
+    word = name.at(-1) ?? word;
+  }
+  return names;
+}
+
+/** "Lee" is the "Ann Lee" of an earlier line, and "Tom Lee" is someone else. */
+function personCalled(name: Word[], people: Map<string, Person>): Person {
+  const keys = name
+    .filter((word) => word.key.length > 1 && !isParticle(word))
+    .map(({ key }) => key);
+  const fits = (person: Person | undefined): boolean =>
+    person !== undefined &&
+    (keys.every((key) => person.keys.includes(key)) ||
+      person.keys.every((key) => keys.includes(key)));
+  const known = keys.map((key) => people.get(key)).find(fits);
+  const person = known ?? { identity: name.map(({ key }) => key).join(' '), keys };
+  if (keys.length > person.keys.length) person.keys = keys;
+  for (const key of keys) if (!people.has(key)) people.set(key, person);
+  return person;
+}
+
+/** Whether a word that is a name elsewhere in the text is that name here too. */
+function repeatsName(passage: Passage, word: Word): boolean {
+  const isDiagnosis = isEponym(word) && BEFORE_A_DIAGNOSIS.has(wordBefore(word)?.key ?? '');
+  if (isDiagnosis || namesACondition(passage, word)) return false;
+  if (!word.entry.isOrdinary) return true;
+  return isCapitalised(word) && !(word.entry.isFunction && opensSentence(word));
+}
+
+function nameSpan(first: Word, last: Word, { identity }: Person): Span {
+  const title = /^\.? ?$/.test(first.gap) ? first.previous : undefined;
+  const start = title && SHORT_TITLES.has(title.key) ? title : first;
+  return { ...spanOf('name', start, last), identity };
+}
+
+/** Names in Latin letters and Devanagari. One that is found once is found everywhere. */
+export function findNames(passage: Passage): Span[] {
+  const people = new Map<string, Person>();
+  const spans: Span[] = [];
+  for (const name of namesIn(passage)) {
+    const [first] = name;
+    if (first) spans.push(nameSpan(first, name.at(-1) ?? first, personCalled(name, people)));
+  }
+  for (const word of passage.words) {
+    const person = people.get(word.key);
+    if (person && repeatsName(passage, word)) spans.push(nameSpan(word, word, person));
+  }
+  return spans;
+}
