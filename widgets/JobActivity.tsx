@@ -36,7 +36,7 @@ function JobActivity(
   );
   const stage = (
     <Text modifiers={[font({ textStyle: 'subheadline' }), lineLimit(1), minimumScaleFactor(0.6)]}>
-      {status.stage}
+      {environment.isStale ? status.stalled : status.stage}
     </Text>
   );
   const dial =

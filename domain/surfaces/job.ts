@@ -6,6 +6,8 @@ export type JobStage = (typeof JOB_STAGES)[number];
 export interface JobStatus {
   title: string;
   stage: string;
+  /** Replaces the stage when the app has been suspended in the middle of the job. */
+  stalled: string;
   /** From 0 to 1. */
   progress: number;
 }

@@ -8,8 +8,8 @@ export const surfaces: Translation<typeof english> = {
     writing: 'Wird geschrieben',
     done: 'Fertig',
   },
+  openApp: 'Nadilo öffnen',
   shortLines: {
-    empty: 'Nadilo öffnen',
     building: 'Basislinie entsteht',
     waiting: 'Warten auf Messwerte',
     stale: 'Bitte aktualisieren',

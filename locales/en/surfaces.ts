@@ -1,7 +1,7 @@
 export const surfaces = {
   stages: { redacting: 'Redacting', sending: 'Sending', writing: 'Writing', done: 'Done' },
+  openApp: 'Open Nadilo',
   shortLines: {
-    empty: 'Open Nadilo',
     building: 'Learning your usual',
     waiting: 'Waiting for readings',
     stale: 'Open to refresh',

@@ -8,8 +8,8 @@ export const surfaces: Translation<typeof english> = {
     writing: 'Escribiendo',
     done: 'Listo',
   },
+  openApp: 'Abre Nadilo',
   shortLines: {
-    empty: 'Abre Nadilo',
     building: 'Línea base en curso',
     waiting: 'Esperando lecturas',
     stale: 'Abre para actualizar',

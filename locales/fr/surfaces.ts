@@ -3,8 +3,8 @@ import type { Translation } from '../types';
 
 export const surfaces: Translation<typeof english> = {
   stages: { redacting: 'Anonymisation', sending: 'Envoi', writing: 'Rédaction', done: 'Terminé' },
+  openApp: 'Ouvrez Nadilo',
   shortLines: {
-    empty: 'Ouvrez Nadilo',
     building: 'Référence en cours',
     waiting: 'Mesures en attente',
     stale: 'À actualiser',

@@ -8,8 +8,8 @@ export const surfaces: Translation<typeof english> = {
     writing: 'लिखा जा रहा है',
     done: 'हो गया',
   },
+  openApp: 'Nadilo खोलें',
   shortLines: {
-    empty: 'Nadilo खोलें',
     building: 'बेसलाइन बन रही है',
     waiting: 'रीडिंग का इंतज़ार',
     stale: 'ताज़ा करने के लिए खोलें',

@@ -3,8 +3,8 @@ import type { TranslationWithoutSingulars } from '../types';
 
 export const surfaces: TranslationWithoutSingulars<typeof english> = {
   stages: { redacting: '正在脱敏', sending: '正在发送', writing: '正在撰写', done: '已完成' },
+  openApp: '打开 Nadilo',
   shortLines: {
-    empty: '打开 Nadilo',
     building: '正在了解你的常态',
     waiting: '等待今日数据',
     stale: '打开以刷新',

@@ -78,3 +78,10 @@ it.each([0.5, 1])('the Live Activity shows only the app’s name and the stage a
   const { banner } = run(jobActivities, { status, palettes: PALETTES }, { colorScheme: 'dark' });
   expect(textsOf(banner)).toEqual(['Nadilo', 'Stage']);
 });
+
+it('the Live Activity asks for the app once its job has stalled', () => {
+  const status = { title: 'Nadilo', stage: 'Writing', stalled: 'Open Nadilo', progress: 0.75 };
+  const environment = { colorScheme: 'dark', isStale: true };
+  const { banner } = run(jobActivities, { status, palettes: PALETTES }, environment);
+  expect(textsOf(banner)).toEqual(['Nadilo', 'Open Nadilo']);
+});

@@ -16,6 +16,7 @@ function statusAt(stage: JobStage, language: Language): JobStatus {
   return {
     title: t('common.appName'),
     stage: t(`surfaces.stages.${stage}`),
+    stalled: t('surfaces.openApp'),
     progress: (JOB_STAGES.indexOf(stage) + 1) / JOB_STAGES.length,
   };
 }

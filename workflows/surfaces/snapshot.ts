@@ -16,7 +16,9 @@ const UNLIT_RING: Ring = { ringSegments: SIGNALS.length, litSegments: 0, ringTex
 
 function vitalityOf({ t }: Wording, read: Read): Ring & Pick<Face, 'shortLine'> {
   const { state, vitalityIn: inside, vitalityTotal: total } = read;
-  if (state !== 'ready') return { ...UNLIT_RING, shortLine: t(`surfaces.shortLines.${state}`) };
+  if (state === 'building' || state === 'waiting') {
+    return { ...UNLIT_RING, shortLine: t(`surfaces.shortLines.${state}`) };
+  }
   return {
     ringSegments: total,
     litSegments: inside,
@@ -41,7 +43,7 @@ export function emptySnapshot({ t }: Wording): Snapshot {
     caption: t('common.appName'),
     headline: t('reads.empty.headline'),
     body: t('reads.empty.body'),
-    shortLine: t('surfaces.shortLines.empty'),
+    shortLine: t('surfaces.openApp'),
   };
   return { fresh: face, stale: face, staleAt: 0 };
 }
