@@ -1,8 +1,21 @@
 import { createOnboardedServices } from '@/test/fakes/services';
 import { storeLabs, type Printed } from '@/test/labs';
-import { readImportResults, readLatestResults, readPreviousResults, readRecentResults, readResultsByIds, readTimeline } from './labResults';
+import {
+  readImportResults,
+  readLatestResults,
+  readPreviousResults,
+  readRecentResults,
+  readResultsByIds,
+  readTimeline,
+} from './labResults';
 
-const glucose = (on: string, value: string, more: Partial<Printed> = {}) => ({ name: 'Glucose', unit: 'mg/dL', on, value, ...more });
+const glucose = (on: string, value: string, more: Partial<Printed> = {}) => ({
+  name: 'Glucose',
+  unit: 'mg/dL',
+  on,
+  value,
+  ...more,
+});
 
 async function stored(...printed: Printed[]) {
   const services = await createOnboardedServices();
@@ -34,8 +47,15 @@ test('recent results are limited for each biomarker, not in all', async () => {
 });
 
 test('an unconfirmed result reaches no chart, request or handout', async () => {
-  const { db, ids } = await stored(glucose('2026-01-01', '97', { confirmed: false, sourceDocId: 'a' }));
-  const answers = [readLatestResults(db), readTimeline(db, 'glucose'), readResultsByIds(db, ids), readImportResults(db, 'a')];
+  const { db, ids } = await stored(
+    glucose('2026-01-01', '97', { confirmed: false, sourceDocId: 'a' }),
+  );
+  const answers = [
+    readLatestResults(db),
+    readTimeline(db, 'glucose'),
+    readResultsByIds(db, ids),
+    readImportResults(db, 'a'),
+  ];
   expect((await Promise.all(answers)).flat()).toEqual([]);
 });
 

@@ -34,9 +34,13 @@ test('a result with no certain place in its range gets no word', () => {
 });
 
 test('a known name is translated', () => {
-  expect(resultName(labResult({ name: 'Glukose', value: '5', unit: 'mmol/L' }), wording())).toBe('Glucose');
+  expect(resultName(labResult({ name: 'Glukose', value: '5', unit: 'mmol/L' }), wording())).toBe(
+    'Glucose',
+  );
 });
 
 test('an unknown name says its specimen, unless that is blood', () => {
-  expect(resultName({ name: 'Zorbulin', biomarkerId: null, specimen: 'urine' }, wording())).toBe('Zorbulin (urine)');
+  expect(resultName({ name: 'Zorbulin', biomarkerId: null, specimen: 'urine' }, wording())).toBe(
+    'Zorbulin (urine)',
+  );
 });

@@ -21,7 +21,11 @@ export async function openLabs(...stored: Printed[]) {
   return services;
 }
 
-export async function importFile({ picker }: FakeServices, name: string, contents: string | Uint8Array) {
+export async function importFile(
+  { picker }: FakeServices,
+  name: string,
+  contents: string | Uint8Array,
+) {
   picker.willPick(name, contents);
   await press('Import');
   await press(name.endsWith('.pdf') ? 'PDF' : 'Record file');

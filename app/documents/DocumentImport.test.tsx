@@ -69,7 +69,10 @@ test('cancelling stops the reading after the page in hand', async () => {
 
 test('progress is shown by page', async () => {
   const { documents } = await photograph(REPORT, REPORT, REPORT);
-  jest.spyOn(documents, 'recogniseText').mockResolvedValueOnce([]).mockReturnValue(new Promise(() => {}));
+  jest
+    .spyOn(documents, 'recogniseText')
+    .mockResolvedValueOnce([])
+    .mockReturnValue(new Promise(() => {}));
   await press('Read 3 pages');
   expect(await screen.findByRole('progressbar', { name: 'Page 2 of 3' })).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { useWording } from '@/components/wording';
 import { Choosing, Denied, Reading, Refused } from './ImportSteps';
@@ -16,7 +16,11 @@ interface Props<Contents> extends ImportJob<Contents> {
  * From choosing a source to having its contents. Every step is drawn in the same dialog, because
  * iOS can't present a picker or another dialog while one is closing.
  */
-export function DocumentImport<Contents>({ title, onType, ...job }: Props<Contents>): ReactNode {
+export function useDocumentDialog<Contents>({
+  title,
+  onType,
+  ...job
+}: Props<Contents>): ComponentProps<typeof Dialog> {
   const { t } = useWording();
   const flow = useDocumentImport(job);
   const { step, passwordPrompt } = flow;
@@ -38,13 +42,14 @@ export function DocumentImport<Contents>({ title, onType, ...job }: Props<Conten
     }
   }
 
-  return (
-    <Dialog
-      title={shown === 'choosing' ? title : t(`documents.${shown}.title`)}
-      dirty={shown === 'photographing'}
-      onClose={flow.close}
-    >
-      {content()}
-    </Dialog>
-  );
+  return {
+    title: shown === 'choosing' ? title : t(`documents.${shown}.title`),
+    dirty: shown === 'photographing',
+    onClose: flow.close,
+    children: content(),
+  };
+}
+
+export function DocumentImport<Contents>(props: Props<Contents>): ReactNode {
+  return <Dialog {...useDocumentDialog(props)} />;
 }

@@ -8,8 +8,10 @@ import { Loading } from '@/components/states/Loading';
 import { Notice } from '@/components/states/Notice';
 import { Text } from '@/components/Text';
 import { useWording } from '@/components/wording';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
 import { space } from '@/theme/layout';
-import type { SourceFiles } from '@/workflows/labs/openSource';
+import { shareSource, type SourceFiles } from '@/workflows/labs/openSource';
 import { PagePicture } from './PagePicture';
 import { PasswordForm } from './PasswordForm';
 import { useOpenSource } from './useOpenSource';
@@ -25,6 +27,8 @@ export function SourceScreen({ route }: StaticScreenProps<{ files: SourceFiles }
   const { t } = useWording();
   const { passwordPrompt, askPassword } = usePasswordPrompt();
   const source = useOpenSource(files, askPassword);
+  const services = useServices();
+  const share = useAction(() => shareSource(services, files, t('documents.viewer.title')));
   const [zoomed, setZoomed] = useState(false);
   const width = (useWindowDimensions().width - 2 * space.lg) * (zoomed ? ZOOM : 1);
   const pages = source && source !== 'failed' ? source.pages : [];
@@ -39,6 +43,7 @@ export function SourceScreen({ route }: StaticScreenProps<{ files: SourceFiles }
     }
     if (!source) return <Loading />;
     if (source === 'failed') return <Notice tone="outside" text={t('documents.viewer.failed')} />;
+    if (source.text === undefined) return <Notice text={t('documents.viewer.notText')} />;
     return (
       <Card>
         <Text selectable>{source.text}</Text>
@@ -47,20 +52,27 @@ export function SourceScreen({ route }: StaticScreenProps<{ files: SourceFiles }
     );
   }
 
+  const actions = (
+    <>
+      {pages.length > 0 && (
+        <Button
+          label={t(zoomed ? 'documents.viewer.zoomOut' : 'documents.viewer.zoomIn')}
+          icon={zoomed ? 'contract' : 'expand'}
+          iconOnly
+          onPress={() => setZoomed(!zoomed)}
+        />
+      )}
+      {files.kind !== 'photo' && (
+        <Button label={t('common.share')} icon="share-outline" iconOnly onPress={share.run} />
+      )}
+    </>
+  );
+
   return (
     <ListScreen
       title={t('documents.viewer.title')}
       subtitle={t(`documents.kinds.${files.kind}`)}
-      actions={
-        pages.length > 0 && (
-          <Button
-            label={t(zoomed ? 'documents.viewer.zoomOut' : 'documents.viewer.zoomIn')}
-            icon={zoomed ? 'contract' : 'expand'}
-            iconOnly
-            onPress={() => setZoomed(!zoomed)}
-          />
-        )
-      }
+      actions={actions}
       data={pages}
       initialNumToRender={2}
       windowSize={SCREENS_KEPT}

@@ -6,7 +6,13 @@ import { importFile, openLabs } from '@/test/labImport';
 
 const GLUCOSE = { name: 'Glucose', value: '105', unit: 'mg/dL', range: '70-99' };
 const VITAMIN_D = { name: 'Vitamin D', value: '34', unit: 'ng/mL' };
-const ABROAD = { name: 'Glukose', value: '5,0', unit: 'mmol/L', range: '3,9-5,5', on: '2025-03-01' };
+const ABROAD = {
+  name: 'Glukose',
+  value: '5,0',
+  unit: 'mmol/L',
+  range: '3,9-5,5',
+  on: '2025-03-01',
+};
 
 async function typeGlucose(name = 'Glucose') {
   await press('Import');
@@ -92,7 +98,9 @@ describe('a biomarker', () => {
   test('marks where a medication started', async () => {
     const { db } = await openLabs(GLUCOSE, ABROAD);
     const medication = { id: '1', name: 'Metformin', dose: '', frequency: '', explanation: null };
-    await meanwhile(() => saveMedication(db, { ...medication, startedOn: '2026-01-05', stoppedOn: null }));
+    await meanwhile(() =>
+      saveMedication(db, { ...medication, startedOn: '2026-01-05', stoppedOn: null }),
+    );
     await press('Glucose');
     expect(await screen.findByText(/Started Metformin, Jan 5, 2026/)).toBeOnTheScreen();
   });
@@ -114,7 +122,9 @@ describe('a biomarker', () => {
     await pick('Collected on', '2027-01-02');
     await press('Save');
     await screen.findByText(/^2 results since/);
-    expect(screen.getByRole('button', { name: 'Jan 2, 2027' })).toHaveTextContent(/92.*No lab range/);
+    expect(screen.getByRole('button', { name: 'Jan 2, 2027' })).toHaveTextContent(
+      /92.*No lab range/,
+    );
   });
 
   test('says so when its last result is deleted', async () => {

@@ -83,5 +83,7 @@ export const documents: Translation<typeof english> = {
     cut: 'Es wird nur der Anfang dieser Datei angezeigt.',
     failed: 'Dieses Dokument ließ sich nicht öffnen. Seine Werte sind davon nicht betroffen.',
     pageFailed: 'Seite {{page}} ließ sich nicht anzeigen.',
+    notText:
+      'Diese Datei lässt sich hier nicht anzeigen. Teilen Sie sie, um sie in einer anderen App zu öffnen.',
   },
 };

@@ -79,5 +79,6 @@ export const documents = {
     cut: 'Only the start of this file is shown.',
     failed: 'This document couldn’t be opened. Its values are not affected.',
     pageFailed: 'Page {{page}} couldn’t be shown.',
+    notText: 'This file can’t be shown here. Share it to open it in another app.',
   },
 };

@@ -82,5 +82,6 @@ export const documents: Translation<typeof english> = {
     cut: 'Solo se muestra el principio de este archivo.',
     failed: 'No se pudo abrir este documento. Sus valores no se ven afectados.',
     pageFailed: 'No se pudo mostrar la página {{page}}.',
+    notText: 'Este archivo no se puede mostrar aquí. Compártelo para abrirlo en otra app.',
   },
 };

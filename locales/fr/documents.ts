@@ -83,5 +83,7 @@ export const documents: Translation<typeof english> = {
     cut: 'Seul le début de ce fichier est affiché.',
     failed: 'Ce document n’a pas pu être ouvert. Ses valeurs sont intactes.',
     pageFailed: 'La page {{page}} n’a pas pu être affichée.',
+    notText:
+      'Ce fichier ne peut pas s’afficher ici. Partagez-le pour l’ouvrir dans une autre application.',
   },
 };

@@ -79,5 +79,6 @@ export const documents: TranslationWithoutSingulars<typeof english> = {
     cut: '只显示了这个文件的开头部分。',
     failed: '无法打开这份文档。其中的数值不受影响。',
     pageFailed: '无法显示第 {{page}} 页。',
+    notText: '这个文件无法在这里显示。可以分享到其他应用打开。',
   },
 };

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { labResults, sourceDocuments } from '@/db/schema/labs';
 import { MAX_FILE_BYTES } from '@/domain/labs/refusal';
 import { clearUnfinishedImports } from '@/workflows/labs/sourceFiles';
@@ -66,7 +66,11 @@ test('an unexpected failure in reading goes back to the choice of source', async
 });
 
 test.each([
-  ['the source is copied', ({ files }: FakeServices) => jest.spyOn(files, 'write').mockRejectedValueOnce(new Error('ENOSPC'))],
+  [
+    'the source is copied',
+    ({ files }: FakeServices) =>
+      jest.spyOn(files, 'write').mockRejectedValueOnce(new Error('ENOSPC')),
+  ],
   ['the document is recorded', (services: FakeServices) => fillDiskAt(services, 'sourceDocuments')],
   ['the results are recorded', (services: FakeServices) => fillDiskAt(services, 'labResults')],
 ])('a disk that fills up as %s leaves nothing half saved', async (_step, fillDisk) => {

@@ -13,7 +13,7 @@ export interface SourceFiles {
   paths: string[];
 }
 
-/** A PDF or photos have pages, and a record has text. */
+/** A PDF or photos have pages, and most records have text. */
 export interface OpenSource {
   /** Each gives its picture's address. */
   pages: (() => Promise<string>)[];
@@ -28,6 +28,17 @@ export async function filesOf(
 ): Promise<SourceFiles> {
   const names = await files.list(localPath);
   return { kind, store: 'files', paths: names.map((name) => `${localPath}/${name}`) };
+}
+
+/** Hands a PDF or a record to another app. */
+export async function shareSource(
+  services: Services,
+  source: SourceFiles,
+  name: string,
+): Promise<void> {
+  const uri = await services[source.store].uri(source.paths[0] ?? '');
+  const mimeType = source.kind === 'pdf' ? 'application/pdf' : 'application/octet-stream';
+  await services.sharing.shareFile({ uri, name, mimeType });
 }
 
 /** Gives null when the user gives up on the password. */
@@ -45,6 +56,8 @@ export async function openSource(
   }
   if (source.kind === 'record') {
     const start = await store.readPart(path, 0, SHOWN_BYTES);
+    // Text has no zero bytes, and an archive of records does.
+    if (start.includes(0)) return { pages: [] };
     return {
       pages: [],
       text: new TextDecoder().decode(start),

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { ExplainButton } from '@/app/ai/ExplainButton';
 import { Button } from '@/components/buttons/Button';
 import { CardSlice } from '@/components/cards/CardSlice';
 import { Disclaimer } from '@/components/Disclaimer';
@@ -59,6 +60,7 @@ export function BiomarkerScreen({ route }: StaticScreenProps<{ biomarker: string
         }
         footer={
           <>
+            <ExplainButton biomarker={biomarker} />
             <Disclaimer />
           </>
         }

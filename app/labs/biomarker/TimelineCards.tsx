@@ -65,7 +65,9 @@ export function TimelineCards({ timeline, medications }: Props): ReactNode {
           <Text variant="hint" style={styles.changeText}>
             {describeLatest(timeline, wording)}
           </Text>
-          <InfoButton title={t('labs.detail.info.title')} text={t('labs.detail.info.text')} />
+          {main && (
+            <InfoButton title={t('labs.detail.info.title')} text={t('labs.detail.info.text')} />
+          )}
         </View>
         {main && <SeriesChart series={main} medications={medications} />}
         {about !== null && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { PrimaryButton } from '@/components/buttons/PrimaryButton';
 import { Dialog } from '@/components/dialogs/Dialog';
@@ -23,7 +23,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function ResultDialog({ edited, preset, onClose }: Props): ReactNode {
+export function useResultDialog({ edited, preset, onClose }: Props): ComponentProps<typeof Dialog> {
   const { t } = useWording();
   const services = useServices();
   const navigation = useNavigation();
@@ -60,30 +60,8 @@ export function ResultDialog({ edited, preset, onClose }: Props): ReactNode {
     navigation.navigate('LabReport', { sourceDocId: id });
   }
 
-  return (
-    <Dialog
-      title={t(edited ? 'labs.editor.edit' : 'labs.editor.add')}
-      dirty={dirty}
-      onClose={onClose}
-      footer={
-        <>
-          <PrimaryButton
-            label={t('common.save')}
-            disabled={!dirty || !result?.confirmed}
-            busy={save.busy}
-            onPress={save.run}
-          />
-          {edited && (
-            <Button
-              label={t('common.delete')}
-              bare
-              tone="danger"
-              onPress={() => remove(edited.id)}
-            />
-          )}
-        </>
-      }
-    >
+  const children = (
+    <>
       <ResultFields {...editor} />
       <Doubts {...editor} />
       <ResultDateField {...editor} />
@@ -94,6 +72,30 @@ export function ResultDialog({ edited, preset, onClose }: Props): ReactNode {
           onPress={() => openReport(sourceDocId)}
         />
       ) : null}
-    </Dialog>
+    </>
   );
+  const footer = (
+    <>
+      <PrimaryButton
+        label={t('common.save')}
+        disabled={!dirty || !result?.confirmed}
+        busy={save.busy}
+        onPress={save.run}
+      />
+      {edited && (
+        <Button label={t('common.delete')} bare tone="danger" onPress={() => remove(edited.id)} />
+      )}
+    </>
+  );
+  return {
+    title: t(edited ? 'labs.editor.edit' : 'labs.editor.add'),
+    dirty,
+    onClose,
+    children,
+    footer,
+  };
+}
+
+export function ResultDialog(props: Props): ReactNode {
+  return <Dialog {...useResultDialog(props)} />;
 }

@@ -15,7 +15,13 @@ import { ResultFigure } from '../ResultFigure';
 /** On a narrower screen, or with larger text, the name needs the sparkline's room. */
 const SPARKLINE_FROM_WIDTH = 340;
 
-export function BiomarkerRow({ timeline }: { timeline: Timeline<StoredResult> }): ReactNode {
+interface Props {
+  timeline: Timeline<StoredResult>;
+  /** In place of the date. */
+  subtitle?: string;
+}
+
+export function BiomarkerRow({ timeline, subtitle }: Props): ReactNode {
   const wording = useWording();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
@@ -26,7 +32,7 @@ export function BiomarkerRow({ timeline }: { timeline: Timeline<StoredResult> })
   return (
     <Row
       title={resultName(latest, wording)}
-      subtitle={wording.format.date(latest.collectedOn)}
+      subtitle={subtitle ?? wording.format.date(latest.collectedOn)}
       onPress={() => navigation.navigate('Biomarker', { biomarker: latest.biomarker })}
       right={
         <>

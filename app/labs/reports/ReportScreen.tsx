@@ -1,5 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ExplainButton } from '@/app/ai/ExplainButton';
 import { Button } from '@/components/buttons/Button';
 import { Card } from '@/components/cards/Card';
 import { CardSlice } from '@/components/cards/CardSlice';
@@ -18,7 +19,7 @@ import { filesOf } from '@/workflows/labs/openSource';
 import { BiomarkerRow } from '../list/BiomarkerRow';
 import { SourceSummary } from '../SourceSummary';
 import { WithoutResults } from '../WithoutResults';
-import { describeImport } from '../words';
+import { describeImport, describeRange } from '../words';
 
 /** The results of one import. */
 export function ReportScreen({ route }: StaticScreenProps<{ sourceDocId: string }>): ReactNode {
@@ -48,6 +49,7 @@ export function ReportScreen({ route }: StaticScreenProps<{ sourceDocId: string 
   if (!stored?.labImport) return <WithoutResults loading={!stored} />;
 
   const { labImport, results } = stored;
+  const hasOneDate = labImport.firstDate === labImport.lastDate;
   const awaiting = labImport.resultCount - results.length;
   return (
     <ListScreen
@@ -64,6 +66,7 @@ export function ReportScreen({ route }: StaticScreenProps<{ sourceDocId: string 
       }
       footer={
         <>
+          {results.length > 0 && <ExplainButton sourceDocId={sourceDocId} />}
           <Disclaimer />
         </>
       }
@@ -83,7 +86,10 @@ export function ReportScreen({ route }: StaticScreenProps<{ sourceDocId: string 
       }
       renderItem={({ item, index }) => (
         <CardSlice first={index === 0} last={index === results.length - 1}>
-          <BiomarkerRow timeline={[item]} />
+          <BiomarkerRow
+            timeline={[item]}
+            subtitle={hasOneDate ? describeRange(item, wording) : undefined}
+          />
         </CardSlice>
       )}
     />

@@ -68,8 +68,8 @@ export const ReadyRow = memo(function ReadyRow(props: Props): ReactNode {
         {open && (
           <Stack gap="sm" style={styles.fields}>
             <ResultFields {...editor} />
-            <ResultDateField {...editor} />
             <Doubts {...editor} />
+            <ResultDateField {...editor} />
           </Stack>
         )}
       </CardSlice>
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   // The target reaches into the card's padding, so that the box lines up with the heading.
   tick: { width: TOUCH_TARGET, marginLeft: -10, alignItems: 'center', justifyContent: 'center' },
   summary: { flex: 1 },
-  fields: { paddingBottom: space.sm },
+  fields: { paddingBottom: space.md },
 });

@@ -2,7 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { readTimeline } from '@/db/labResults';
 import { pick, press, type } from '@/test/app';
 import { pdfOf } from '@/test/documents/pdfOf';
-import { GLUCOSE_LINE, importFile, importPhoto, LDL_LINE, openLabs, reportOf } from '@/test/labImport';
+import {
+  GLUCOSE_LINE,
+  importFile,
+  importPhoto,
+  LDL_LINE,
+  openLabs,
+  reportOf,
+} from '@/test/labImport';
 import * as words from '../words';
 
 const MISREAD_UNIT = 'Date,Test,Value,Unit,Range\n2026-12-14,Ferritin,11,nq/rnL,15-150';
@@ -70,7 +77,11 @@ test('11/3/2025 with no other clue is asked about', async () => {
 });
 
 test('1,020 with no other clue is asked about', async () => {
-  await importFile(await openLabs(), 'labs.csv', 'Date\tTest\tValue\tUnit\n2026-12-14\tTSH\t1,020\tmIU/L');
+  await importFile(
+    await openLabs(),
+    'labs.csv',
+    'Date\tTest\tValue\tUnit\n2026-12-14\tTSH\t1,020\tmIU/L',
+  );
   await press('1.02 mIU/L', 'radio');
   expect(await saveAndFind('TSH')).toHaveTextContent(/1\.020 mIU\/L/);
 });

@@ -28,6 +28,9 @@ import { DoubtfulRow } from './DoubtfulRow';
 import { ReadyRow } from './ReadyRow';
 import { useDuplicatesDialog } from './useDuplicatesDialog';
 
+/** Rows full of text fields are costly to keep mounted. */
+const SCREENS_KEPT = 7;
+
 type Props = StaticScreenProps<{ candidates: LabCandidate[]; source: LabSource }>;
 
 export function ReviewImportScreen({ route }: Props): ReactNode {
@@ -91,6 +94,7 @@ export function ReviewImportScreen({ route }: Props): ReactNode {
         keyExtractor={({ key }) => String(key)}
         // Android would detach a focused field as the keyboard pushes it out of view.
         removeClippedSubviews={false}
+        windowSize={SCREENS_KEPT}
         renderItem={({ item, index }) => {
           const shared = { row: item, showsDate: dates.length > 1, setRows };
           if (item.doubtful) return <DoubtfulRow {...shared} alike={countAlike(rows, item)} />;

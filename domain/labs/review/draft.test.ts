@@ -12,7 +12,10 @@ const typed = (value: string, unit = 'mmol/L') =>
   revise(startDraft(), { name: 'Glucose', value, unit, date: '2026-03-01' });
 
 test('a row with an unreadable unit stays unconfirmed, with its reason', () => {
-  expect(finishDraft(read(FERRITIN))).toMatchObject({ confirmed: false, review: { doubts: ['unreadableUnit'] } });
+  expect(finishDraft(read(FERRITIN))).toMatchObject({
+    confirmed: false,
+    review: { doubts: ['unreadableUnit'] },
+  });
 });
 
 test('fixing the unit confirms the row', () => {
@@ -57,7 +60,10 @@ test('an emptied value cannot be saved', () => {
 
 test('fixing the unit keeps the numbers as their document settled them', () => {
   const row = read({ ...FERRITIN, value: '1,020', range: '15-1,500', numberStyle: 'point' });
-  expect(finishDraft(revise(row, { unit: 'ng/mL' }))).toMatchObject({ value: 1020, rangeHigh: 1500 });
+  expect(finishDraft(revise(row, { unit: 'ng/mL' }))).toMatchObject({
+    value: 1020,
+    rangeHigh: 1500,
+  });
 });
 
 test('the decimal mark of a printed range does not decide how a typed value reads', () => {

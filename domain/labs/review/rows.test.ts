@@ -1,7 +1,17 @@
 import { toCandidates } from '../candidates';
 import type { PrintedRow } from '../types';
 import { chooseDayOrder, confirmGuessedDates, setAllDates, setMissingDates } from './dates';
-import { addRow, countAlike, finishReview, fixAlike, reviseRow, startReview, tally, toggle, type ReviewRow } from './rows';
+import {
+  addRow,
+  countAlike,
+  finishReview,
+  fixAlike,
+  reviseRow,
+  startReview,
+  tally,
+  toggle,
+  type ReviewRow,
+} from './rows';
 
 const GLUCOSE = { name: 'Glucose', value: '90', unit: 'mg/dL', dates: ['2026-03-01'] };
 
@@ -12,7 +22,10 @@ const saved = (rows: ReviewRow[], field: 'name' | 'value' | 'unit' | 'collectedO
   finishReview(rows)?.map((result) => result[field]);
 
 test('doubtful rows come first', () => {
-  expect(saved(review({}, { name: 'Ferritin', unit: 'nq/rnL' }), 'name')).toEqual(['Ferritin', 'Glucose']);
+  expect(saved(review({}, { name: 'Ferritin', unit: 'nq/rnL' }), 'name')).toEqual([
+    'Ferritin',
+    'Glucose',
+  ]);
 });
 
 test('an unticked row is not saved', () => {
@@ -48,7 +61,10 @@ test('a date in the future is asked about', () => {
 });
 
 test('one answer about day and month settles every date of the document', () => {
-  const rows = review({ dates: ['2025-03-11', '2025-11-03'] }, { dates: ['2025-05-04', '2025-04-05'] });
+  const rows = review(
+    { dates: ['2025-03-11', '2025-11-03'] },
+    { dates: ['2025-05-04', '2025-04-05'] },
+  );
   expect(saved(chooseDayOrder(rows, 0), 'collectedOn')).toEqual(['2025-03-11', '2025-05-04']);
 });
 

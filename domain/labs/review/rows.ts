@@ -36,14 +36,18 @@ function doubtFutureDate(candidate: LabCandidate, today: IsoDate): LabCandidate 
   return { ...candidate, doubts: [...candidate.doubts, 'guessedDate'] };
 }
 
-/** Doubtful rows come first. Otherwise the order is the document's. */
+function urgencyOf({ doubtful, original }: ReviewRow): number {
+  return original.doubts.includes('ambiguousNumber') ? 2 : Number(doubtful);
+}
+
+/** Rows with a question come first, then the other doubtful ones, each in the document's order. */
 export function startReview(candidates: readonly LabCandidate[], today: IsoDate): ReviewRow[] {
   const rows = candidates.map((candidate, key) => {
     const draft = startDraft(doubtFutureDate(candidate, today));
     const doubtful = ownDoubts(draft).length > 0;
     return { ...draft, key, included: true, doubtful, open: false };
   });
-  return [...rows.filter((row) => row.doubtful), ...rows.filter((row) => !row.doubtful)];
+  return rows.sort((a, b) => urgencyOf(b) - urgencyOf(a));
 }
 
 export function reviseRows(

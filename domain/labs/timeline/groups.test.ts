@@ -8,7 +8,11 @@ const timelines = ['Zorbulin', 'LDL', 'Glucose'].map((name): Timeline => [
 const found = (query: string) => searchTimelines(timelines, query).map(([{ name }]) => name);
 
 test('groups follow the catalogue, and unknown names come last', () => {
-  expect(groupTimelines(timelines).map(({ group }) => group)).toEqual(['metabolic', 'lipids', 'other']);
+  expect(groupTimelines(timelines).map(({ group }) => group)).toEqual([
+    'metabolic',
+    'lipids',
+    'other',
+  ]);
 });
 
 test.each(['gluc', 'Glukose', 'glycemie', '葡萄糖'])('"%s" finds glucose', (query) => {

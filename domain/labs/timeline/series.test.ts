@@ -12,7 +12,12 @@ test('value and range are converted together, to the unit of the latest result',
     glucose('2025-01-01', '90'),
     glucose('2026-01-01', '5.4', { unit: 'mmol/L', range: '3.9-5.6' }),
   );
-  expect(earlier?.result).toMatchObject({ value: 5, unit: 'mmol/L', rangeLow: 3.9, rangeHigh: 5.5 });
+  expect(earlier?.result).toMatchObject({
+    value: 5,
+    unit: 'mmol/L',
+    rangeLow: 3.9,
+    rangeHigh: 5.5,
+  });
 });
 
 test('a result keeps its flag when converting rounds it onto a bound', () => {
@@ -42,7 +47,10 @@ test('results with the same range share one band', () => {
 });
 
 test('the band steps halfway between laboratories that differ', () => {
-  const points = pointsOf(glucose('2026-01-01', '90'), glucose('2026-01-21', '95', { range: '74-106' }));
+  const points = pointsOf(
+    glucose('2026-01-01', '90'),
+    glucose('2026-01-21', '95', { range: '74-106' }),
+  );
   expect(rangeSteps(points)).toEqual([
     { to: '2026-01-11', low: 70, high: 99 },
     { from: '2026-01-11', low: 74, high: 106 },
@@ -55,7 +63,11 @@ test('a result with no range borrows none', () => {
 });
 
 test('the trend follows time, not the order of the results', () => {
-  const points = pointsOf(glucose('2026-01-01', '80'), glucose('2026-01-02', '81'), glucose('2026-01-21', '100'));
+  const points = pointsOf(
+    glucose('2026-01-01', '80'),
+    glucose('2026-01-02', '81'),
+    glucose('2026-01-21', '100'),
+  );
   expect(trendLine(points)).toEqual([
     { date: '2026-01-01', value: expect.closeTo(80) },
     { date: '2026-01-21', value: expect.closeTo(100) },
@@ -63,7 +75,11 @@ test('the trend follows time, not the order of the results', () => {
 });
 
 test('a trend needs exact values on three dates', () => {
-  const points = pointsOf(glucose('2026-01-01', '80'), glucose('2026-02-01', '<40'), glucose('2026-03-01', '100'));
+  const points = pointsOf(
+    glucose('2026-01-01', '80'),
+    glucose('2026-02-01', '<40'),
+    glucose('2026-03-01', '100'),
+  );
   expect(trendLine(points)).toBeUndefined();
 });
 
