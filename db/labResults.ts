@@ -5,7 +5,7 @@ import type { Database } from './database';
 import { labResults } from './schema/labs';
 
 /** A `LabResult` with `biomarker`, the key of its timeline. */
-export type StoredResult = typeof labResults.$inferSelect;
+export type StoredResult = Omit<typeof labResults.$inferSelect, 'backedUp'>;
 
 const other = alias(labResults, 'other');
 

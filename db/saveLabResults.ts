@@ -14,5 +14,8 @@ export function insertResults(db: Database, results: readonly StoredResult[]): W
 }
 
 export function updateResult(db: Database, result: StoredResult): Write {
-  return db.update(labResults).set(result).where(eq(labResults.id, result.id));
+  return db
+    .update(labResults)
+    .set({ ...result, backedUp: false })
+    .where(eq(labResults.id, result.id));
 }

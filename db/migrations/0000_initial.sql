@@ -156,11 +156,13 @@ CREATE TABLE `labResults` (
 	`collectedOn` text NOT NULL,
 	`sourceDocId` text,
 	`confirmed` integer NOT NULL,
-	`review` text
+	`review` text,
+	`backedUp` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `labResultsByBiomarker` ON `labResults` (`biomarker`,`confirmed`,`collectedOn`);--> statement-breakpoint
 CREATE INDEX `labResultsToReview` ON `labResults` (`confirmed`) WHERE confirmed = 0;--> statement-breakpoint
+CREATE INDEX `labResultsToBackUp` ON `labResults` (`backedUp`) WHERE backedUp = 0;--> statement-breakpoint
 CREATE INDEX `labResultsBySource` ON `labResults` (`sourceDocId`);--> statement-breakpoint
 CREATE TABLE `sourceDocuments` (
 	`id` text PRIMARY KEY NOT NULL,

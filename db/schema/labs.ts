@@ -36,12 +36,17 @@ export const labResults = sqliteTable(
     confirmed: integer({ mode: 'boolean' }).notNull(),
     /** Why it is not confirmed. */
     review: text({ mode: 'json' }).$type<ReviewedResult['review']>(),
+    /** A backup holds it as it is now. */
+    backedUp: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     index('labResultsByBiomarker').on(table.biomarker, table.confirmed, table.collectedOn),
     index('labResultsToReview')
       .on(table.confirmed)
       .where(sql`confirmed = 0`),
+    index('labResultsToBackUp')
+      .on(table.backedUp)
+      .where(sql`backedUp = 0`),
     index('labResultsBySource').on(table.sourceDocId),
   ],
 );
