@@ -1,8 +1,13 @@
+/** Stands for a glyph of a word whose text the PDF doesn't give. */
+export const LOST_GLYPH = '\ufffd';
+
 const PLAIN_ASCII = /^[ -~]*$/;
 
 /** Radicals, compatibility ideographs, ligatures and full-width forms. NFKC on all else would turn 10⁹ into 109. */
 const LOOK_ALIKES = /[\u2e80-\u2fdf\u3300-\u33ff\uf900-\ufb06\uff01-\uff5e]/g;
-const INVISIBLE = /[\p{Cc}\p{Co}\u200b\ufeff\ufffd]/gu;
+const INVISIBLE = /[\p{Cc}\p{Co}\u200b\ufeff]/gu;
+/** pdf.js gives a null character for a glyph to which the PDF assigns no text. */
+const NULLS_IN_WORD = /(?<=[\p{L}\p{M}])\0+|\0+(?=[\p{L}\p{M}])/gu;
 const SPACE_INSIDE_CHINESE = /(?<=[\u4e00-\u9fff]) (?=[\u4e00-\u9fff])/g;
 
 /** Gives each character its everyday code point, and each gap one space. */
@@ -10,6 +15,7 @@ export function cleanText(text: string): string {
   const spaced = text.replace(/\s+/g, ' ');
   if (PLAIN_ASCII.test(spaced)) return spaced.trim();
   return spaced
+    .replace(NULLS_IN_WORD, (nulls) => LOST_GLYPH.repeat(nulls.length))
     .replace(INVISIBLE, '')
     .replace(LOOK_ALIKES, (character) => character.normalize('NFKC'))
     .replace(SPACE_INSIDE_CHINESE, '')

@@ -19,7 +19,8 @@ export async function readLabFile(
 ): Promise<LabCandidate[] | null> {
   if (source.kind === 'record') {
     await checkFileSize(services, source.path);
-    throw new LabFileError('unsupported');
+    const { readRecord } = await import('@/domain/labs/records/readRecord');
+    return readRecord(await services.cache.read(source.path));
   }
   const document = await readDocument(services, source, options);
   if (document?.candidates.length === 0) throw new LabFileError('unrelated');

@@ -29,14 +29,14 @@ function evidenceFor({ row, value, unit, range }: Result): Evidence {
     known,
     fits: known && identify(cells).unitDoubt === null,
     unit: isUnit(cells.unit),
-    range: range !== '' || row.main.high !== undefined || row.main.low !== undefined,
+    range: /[^\d\s.,]/.test(range) || row.main.high !== undefined || row.main.low !== undefined,
     headed: row.main.isHeaded,
   };
 }
 
 function judgeNumber({ value }: Result, { known, fits, unit, range, headed }: Evidence): Verdict {
   if (fits || (range && (known || unit))) return 'sure';
-  if (value.runsOn) return 'no';
+  if (value.runsOn) return !known && value.unit.includes('/') ? 'possible' : 'no';
   if (headed && (known || unit || range)) return 'sure';
   if (known && !unit) return 'sure';
   return known || unit || range || (headed && /[.,]/.test(value.text)) ? 'possible' : 'no';
@@ -67,12 +67,11 @@ function judge(result: Result): Verdict {
   return isNoResult(value.text) ? 'no' : judgeWords(result, evidenceFor(result));
 }
 
-function isBeside(result: Result, sure: Result): boolean {
-  const { y, height } = result.row.main.line;
-  return (
-    Math.abs(sure.row.main.line.y - y) < height * NEIGHBOURHOOD &&
-    gapBetween(result.value, sure.value) < height
-  );
+/** Whether a row is set like a sure one near it: in the same column, or as a run of words too. */
+function isBeside({ row, value }: Result, sure: Result): boolean {
+  const { y, height } = row.main.line;
+  if (Math.abs(sure.row.main.line.y - y) > height * NEIGHBOURHOOD) return false;
+  return value.runsOn ? sure.value.runsOn : gapBetween(value, sure.value) < height;
 }
 
 /** Leaves out what only has the shape of a result: addresses, doses, commentary. */

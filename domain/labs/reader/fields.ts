@@ -49,7 +49,9 @@ function joinedBand(parts: Field[], line: Field[]): Field | null {
   const leavesValue = line.some(
     (field) => /number|limit/.test(field.kind) && !parts.includes(field),
   );
-  const isBand = kind === 'limit' || (kind === 'range' && (leavesValue || parts[0] === line[0]));
+  const hasRange = line.some((field) => field.kind === 'range');
+  const isBand =
+    kind === 'limit' || (kind === 'range' && !hasRange && (leavesValue || parts[0] === line[0]));
   return isBand ? { ...joined, kind, runsOn: false } : null;
 }
 

@@ -13,6 +13,12 @@ const TIME_OF_DAY = /^[\s,()à@-]*(?:\d\d?[:h]\d\d(?::\d\d)? ?(?:[ap]m)?)?\)?$/i
 const MAX_WORDS_LENGTH = 30;
 const MAX_FIGURES_LENGTH = 70;
 
+const unbracketed = (text: string): string => text.replace(/^\((.*)\)$/, '$1');
+
+export function unitInside(value: string): string {
+  return PLAIN_NUMBER.test(value) ? '' : (splitValue(unbracketed(value))?.unit ?? '');
+}
+
 function isDate(text: string): boolean {
   const [date] = findDates(text);
   return date !== undefined && date.start <= 1 && TIME_OF_DAY.test(text.slice(date.end));
@@ -29,7 +35,7 @@ function kindOfFigures(text: string): Kind {
   if (text.length > MAX_FIGURES_LENGTH) return 'text';
   if (PLAIN_RANGE.test(text)) return 'range';
   if (isUnit(text)) return 'unit';
-  const value = splitValue(text.replace(/^\((.*)\)$/, '$1'));
+  const value = splitValue(unbracketed(text));
   if (value && (value.unit === '' || isUnit(value.unit)))
     return value.comparator ? 'limit' : 'number';
   if (isDate(text)) return 'date';

@@ -1,47 +1,33 @@
-import { cleanText } from '@/domain/documents/cleanText';
 import { spacing } from '@/domain/documents/spans';
-import { splitName } from '../cells';
-import { biomarkersNamed } from '../names/match';
 import type { Entry, NamedRow, Row } from './types';
-import { couldBeName, isKnown, isMethod } from './words';
+import { couldBeName, isKnown } from './words';
+import { continuesAbove, continuesBelow, joinLines, type Setting } from './wrapping';
 
 /** In text heights. */
 const MAX_WRAP_SPACING = 1.9;
 const MAX_ROW_SPACING = 3;
-const SMALL_PRINT = 0.9;
+const SINGLE_SPACING = 1.2;
+/** Sizes and spacings within this share of each other look the same. */
+const ALIKE = 0.9;
 
-const ENDS_OPEN = /(?:[,/&+-]|\([^)]*| (?:of|in|des?|du|en|à|del|la|der|im))$/i;
-const STARTS_MIDWAY = /^(?:[a-zà-ÿ]{2,}(?![A-Z])(?:[ ,)]|$)|[^(]*\))/;
+const nameOf = (entry: Entry): string => entry.name?.text ?? '';
+const hasFigures = ({ values, bands, unit }: Entry): boolean =>
+  values.length + bands.length > 0 || unit !== '';
 
-const join = (first: string, second: string): string =>
-  cleanText(/\S[/-]$/.test(first) ? first + second : `${first} ${second}`);
-const nameOf = (entry?: Entry): string => entry?.name?.text ?? '';
-const isKnownWithUnit = (text: string): boolean => isKnown(splitName(text).name);
-const meaningOf = (text: string): unknown => biomarkersNamed(splitName(text).name)[0];
+export const entriesOf = ({ above, main, below }: Row): Entry[] => [...above, main, ...below];
 
-/** Whether the catalogue knows the whole, and takes it for something else than the part. */
-const completes = (whole: string, part: string): boolean =>
-  isKnownWithUnit(whole) && (!isKnownWithUnit(part) || meaningOf(whole) !== meaningOf(part));
-
-function continuesAbove(name: string, above: string): boolean {
-  if (!couldBeName(above)) return false;
-  if (completes(join(above, name), name)) return true;
-  return ENDS_OPEN.test(above) || (STARTS_MIDWAY.test(name) && !isKnownWithUnit(name));
+/** The table's usual spacing from one row's last line to the next row's first. */
+function rowSpacing(rows: Row[]): number {
+  const spacings = rows.flatMap((row, index) => {
+    const next = rows[index + 1];
+    return next
+      ? spacing((row.below.at(-1) ?? row.main).line, (next.above[0] ?? next.main).line)
+      : [];
+  });
+  return spacings.sort((a, b) => a - b)[Math.floor((spacings.length - 1) / 2)] ?? SINGLE_SPACING;
 }
 
-function continuesBelow(name: string, [last, entry, next]: Entry[]): boolean {
-  if (!last || !entry) return false;
-  const below = nameOf(entry);
-  const whole = join(name, below);
-  if (ENDS_OPEN.test(name) || completes(whole, name)) return true;
-  if (isMethod(below) || entry.line.height < last.line.height * SMALL_PRINT) return false;
-  if (isKnownWithUnit(name)) return splitName(whole).unit !== splitName(name).unit;
-  const hangsFromLast =
-    next && spacing(last.line, entry.line) < spacing(entry.line, next.line) * 0.9;
-  return STARTS_MIDWAY.test(below) || Boolean(hangsFromLast);
-}
-
-/** The line that holds the name, or the start of it. */
+/** The line that holds the name, or a part of it. */
 function namingEntry({ main, above }: Row): Entry {
   const named = [...above, main].filter((entry) => couldBeName(nameOf(entry)));
   const nearest = named.at(-1) ?? main;
@@ -49,45 +35,54 @@ function namingEntry({ main, above }: Row): Entry {
   return named.findLast((entry) => isKnown(nameOf(entry))) ?? named[0] ?? main;
 }
 
-/** Puts a wrapped name together, and lets go of the lines that turn out to be about something else. */
-export function nameRow(row: Row, following?: Row): NamedRow {
-  const entries = [...row.above, row.main, ...row.below];
-  const mainAt = row.above.length;
-  let top = namingEntry(row);
-  let bottom = top;
-  let name = nameOf(top);
-  let start = entries.indexOf(top);
-  let end = start + 1;
+function nameRow(row: Row, betweenRows: number): NamedRow {
+  const entries = entriesOf(row);
+  const naming = namingEntry(row);
+  const kept = new Set([naming, row.main]);
+  let name = nameOf(naming);
 
-  for (let entry = entries[start - 1]; entry; entry = entries[start - 1]) {
-    if (entry.name) {
-      if (spacing(entry.line, top.line) > MAX_WRAP_SPACING || !continuesAbove(name, nameOf(entry)))
-        break;
-      name = join(nameOf(entry), name);
-      top = entry;
-    }
-    start -= 1;
-  }
+  const settingOf = (a: Entry, b: Entry): Setting => ({
+    isTight: spacing(a.line, b.line) < betweenRows * ALIKE || spacing(b.line, row.main.line) < 1,
+    isSameSize:
+      Math.min(a.line.height, b.line.height) > Math.max(a.line.height, b.line.height) * ALIKE,
+  });
 
-  for (let entry = entries[end]; entry; entry = entries[end]) {
-    const next = entries[end + 1] ?? following?.above[0] ?? following?.main;
-    const wraps =
-      entry.name !== null &&
-      spacing(bottom.line, entry.line) <= MAX_WRAP_SPACING &&
-      continuesBelow(name, next ? [bottom, entry, next] : [bottom, entry]);
-    if (wraps) {
-      name = join(name, nameOf(entry));
-      bottom = entry;
-    } else if (end > mainAt) {
-      const isApart = spacing((entries[end - 1] ?? entry).line, entry.line) > MAX_ROW_SPACING;
-      if (isApart || couldBeName(nameOf(entry))) break;
+  /** Takes line after line, away from the name, until one is about something else. */
+  const extend = (
+    outwards: Entry[],
+    longerName: (part: string, setting: Setting) => string | null,
+  ): void => {
+    let [lastNamed, last] = [naming, naming];
+    for (const [index, entry] of outwards.entries()) {
+      const isClose =
+        entry.name !== null && spacing(lastNamed.line, entry.line) <= MAX_WRAP_SPACING;
+      const longer = isClose ? longerName(nameOf(entry), settingOf(lastNamed, entry)) : null;
+      const isOther =
+        spacing(last.line, entry.line) > MAX_ROW_SPACING || couldBeName(nameOf(entry));
+      if (!longer && isOther && index > outwards.indexOf(row.main)) return;
+      if (longer) [name, lastNamed] = [longer, entry];
+      if (longer || hasFigures(entry)) kept.add(entry);
+      last = entry;
     }
-    end += 1;
-  }
-  return {
-    name,
-    main: row.main,
-    above: entries.slice(start, mainAt),
-    below: entries.slice(mainAt + 1, end),
   };
+
+  const start = entries.indexOf(naming);
+  extend(entries.slice(0, start).reverse(), (part, setting) =>
+    continuesAbove(name, part, setting) ? joinLines(part, name) : null,
+  );
+  extend(entries.slice(start + 1), (part, setting) =>
+    continuesBelow(name, part, setting) ? joinLines(name, part) : null,
+  );
+  const isKept = (entry: Entry): boolean => kept.has(entry);
+  return { name, main: row.main, above: row.above.filter(isKept), below: row.below.filter(isKept) };
+}
+
+/** Puts wrapped names together, and lets go of the lines that add nothing to their row. */
+export function nameRows(rows: Row[]): NamedRow[] {
+  const betweenRows = rowSpacing(rows);
+  return rows.map((row) =>
+    row.above.length + row.below.length > 0
+      ? nameRow(row, betweenRows)
+      : { ...row, name: nameOf(row.main) },
+  );
 }

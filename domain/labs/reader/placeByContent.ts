@@ -25,11 +25,18 @@ function valueIn(figures: Field[]): Field | undefined {
   return number === 0 || number === 1 ? figures[number] : figures.find(couldBeValue);
 }
 
+/** Whatever stands between a name and its unit was meant as the value. */
+function illegibleValueIn(fields: Field[]): Field | undefined {
+  const [name, value, unit] = fields;
+  const isInPlace = name?.kind === 'text' && value?.kind === 'text' && unit?.kind === 'unit';
+  return isInPlace && !isKnown(value.text) ? value : undefined;
+}
+
 /** Without headings, a line reads as a name, then its value, then the rest by their forms. */
 export function placeByContent(fields: Field[]): PlacedField[] {
   const start = nameStart(fields);
   const figures = fields.slice(start).filter(isFigure);
-  const value = valueIn(figures);
+  const value = valueIn(figures) ?? illegibleValueIn(fields.slice(start));
   const firstFigure = figures[0] ? fields.indexOf(figures[0]) : fields.length;
 
   const isOddUnit = ({ text }: Field, index: number): boolean =>

@@ -10,8 +10,8 @@ const SHARED_COLUMN = 5;
 const SIDE_COLUMN = 2;
 
 const EXPECTED_KINDS: Record<Role, Kind[]> = {
-  name: ['text'],
-  code: ['text', 'number', 'range'],
+  name: ['text', 'unit', 'mark'],
+  code: ['text', 'number', 'range', 'unit', 'mark'],
   value: ['number', 'limit', 'finding', 'unit', 'mark', 'text'],
   previous: ['number', 'limit', 'finding', 'unit', 'mark', 'text', 'date'],
   unit: ['unit', 'text'],
@@ -21,6 +21,7 @@ const EXPECTED_KINDS: Record<Role, Kind[]> = {
   high: ['number', 'limit', 'mark'],
   flag: ['mark', 'text'],
   date: ['date', 'text'],
+  reportDate: ['date', 'text'],
   method: ['text'],
   specimen: ['text'],
   other: ['text', 'number', 'mark'],

@@ -1,9 +1,11 @@
+import { isAligned } from '@/domain/documents/spans';
 import { splitName } from '../cells';
 import { identify } from '../identity';
 import { parseNumber } from '../numbers';
 import { numbersOf, splitRange } from '../range';
 import { isUnit } from '../units/recognise';
 import { splitValue } from '../value';
+import { entriesOf } from './names';
 import { partForSex, type Sex } from './sex';
 import type { Band, Entry, NamedRow, Value } from './types';
 import { isBandLabel } from './words';
@@ -28,7 +30,7 @@ const looseLines = ({ above, below }: NamedRow): Entry[] =>
 
 function unitOf(row: NamedRow, value: Value): string {
   const own = value.unit || row.main.unit;
-  const pieces = [...row.above, row.main, ...row.below]
+  const pieces = entriesOf(row)
     .filter((entry) => entry === row.main || entry.values.length === 0)
     .map((entry) => entry.unit);
   const wrapped = pieces.join('');
@@ -42,8 +44,11 @@ function rangeOf(row: NamedRow): string {
   const around = looseLines(row).filter((entry) => entry.bands.length + entry.values.length > 0);
   const [own] = bands;
   if (around.length === 0 && bands.length < 2) return own?.text ?? '';
-  const startsOnLine = around.every((entry) => entry.line.y > line.y);
-  if (own && startsOnLine && !isLabelled(own) && splitRange(own.text)) return own.text;
+  const startsAbove = around.some(
+    (entry) =>
+      entry.line.y < line.y && entry.bands.some((band) => own && isAligned(band, own, line.height)),
+  );
+  if (own && !startsAbove && !isLabelled(own) && splitRange(own.text)) return own.text;
   return [...around, row.main]
     .sort((a, b) => a.line.y - b.line.y)
     .flatMap((entry) => [

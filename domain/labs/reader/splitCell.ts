@@ -12,7 +12,7 @@ export interface Piece {
 /** A cell with more words than this is a sentence. */
 const MAX_WORDS = 18;
 const MAX_PIECE_WORDS = 8;
-const MAX_REMARK_WORDS = 3;
+const MAX_REMARK_WORDS = 5;
 
 /** Each word keeps the space after it. Chinese has no spaces, so a number after it starts a word too. */
 const WORD_START =

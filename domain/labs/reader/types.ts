@@ -1,5 +1,6 @@
 import type { HEADING_WORDS } from '@/data/labs/reportWords';
 import type { Cell, Line, Span } from '@/domain/documents/types';
+import type { PrintedDate } from './printedDates';
 
 /** What a piece of text is, by its form alone. A limit such as "<5" may be a value or a range. */
 export type Kind = 'number' | 'limit' | 'range' | 'finding' | 'unit' | 'mark' | 'date' | 'text';
@@ -11,7 +12,7 @@ export interface Field extends Cell {
   runsOn: boolean;
 }
 
-export type Role = keyof typeof HEADING_WORDS | 'unknown';
+export type Role = keyof typeof HEADING_WORDS | 'reportDate' | 'unknown';
 
 export interface Column extends Span {
   role: Role;
@@ -26,6 +27,8 @@ export interface Strip {
 }
 
 export interface Table {
+  /** A test's name just above the headings. */
+  title?: Cell;
   /** Empty when the table has no headings. */
   columns: Column[];
   strips: Strip[];
@@ -63,7 +66,7 @@ export interface Entry {
   low?: string;
   high?: string;
   flag?: string;
-  date?: string;
+  date?: PrintedDate;
   specimen?: string;
 }
 

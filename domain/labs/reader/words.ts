@@ -16,7 +16,7 @@ const METHOD = anyWord(METHOD_WORDS);
 const VALUE_LABEL = wholeText(VALUE_LABELS);
 const LETTER = /[a-zà-\u1fff\u3400-\u9fff]/i;
 const SENTENCE = /[a-z]{5}\. [A-Z][a-z]{3}|(?:\S+ ){10}|。/;
-const IN_BRACKETS = /^[([{].*[)\]}]$/;
+const IN_BRACKETS = /^[([{【].*[)\]}】]$/;
 
 export const hasLetter = (text: string): boolean => LETTER.test(text);
 

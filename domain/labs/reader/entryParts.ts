@@ -1,0 +1,94 @@
+import { joinCells } from '@/domain/documents/cells';
+import type { Cell } from '@/domain/documents/types';
+import { isUnit, looksLikeUnit } from '../units/recognise';
+import { isTextResult } from '../value';
+import { couldBeRange, couldBeValue, DIGIT, isFigure, unitInside } from './kinds';
+import type { PrintedDate } from './printedDates';
+import type { Band, PlacedField, Role, Value } from './types';
+import { hasLetter, headingRole, isBandLabel, isKnown } from './words';
+
+const NAMING_ROLES: Role[] = ['name', 'code', 'unknown'];
+/** A range under one of these has only strayed from its own column. */
+const BESIDE_RANGE: Role[] = ['value', 'unit', 'flag'];
+const WITHOUT_MARKS: Role[] = ['code', 'other', 'specimen', 'method'];
+
+/** "Mg" and "pH" have the form of units. */
+const couldName = (kind: string, text: string): boolean =>
+  kind === 'text' ? hasLetter(text) : isKnown(text);
+
+/** A name may share its line with an abbreviation, a code or a group. The catalogue picks among them. */
+export function nameIn(fields: PlacedField[]): Cell | null {
+  const [first] = fields;
+  // The end of a wrapped name may be only its unit.
+  if (fields.length === 1 && first?.role === 'name') return first;
+  const valueLeft =
+    fields.find((field) => field.role === 'value' && isFigure(field))?.left ?? Infinity;
+  const words = fields.filter(
+    ({ role, kind, text, left }) =>
+      left < valueLeft &&
+      (NAMING_ROLES.includes(role)
+        ? couldName(kind, text)
+        : kind === 'text' && left === first?.left && isKnown(text)),
+  );
+  if (words.length < 2) return words[0] ?? null;
+  const inColumn = words.filter(({ role }) => role === 'name');
+  const likeliest = joinCells(inColumn.length > 0 ? inColumn : words);
+  return [likeliest, joinCells(words), ...words].find(({ text }) => isKnown(text)) ?? likeliest;
+}
+
+export function unitIn(fields: PlacedField[]): string {
+  const inColumn = fields.filter(({ role, kind }) => role === 'unit' && kind !== 'mark');
+  const whole = inColumn.map(({ text }) => text).join(' ');
+  return isUnit(whole) ? whole : (fields.find(({ kind }) => kind === 'unit')?.text ?? whole);
+}
+
+/** With no figure under "Result", whatever stands there is the value: "2-4", "Normal", "O Rh+". */
+export function valueFieldsIn(fields: PlacedField[]): PlacedField[] {
+  const inColumn = fields.filter(({ role }) => role === 'value');
+  const figures = inColumn.filter(couldBeValue);
+  if (figures.length > 0) return figures;
+  const isWorded = ({ kind, text }: PlacedField): boolean =>
+    kind === 'text' || kind === 'range' || isTextResult(text);
+  return inColumn.filter((field) => field !== fields[0] && isWorded(field)).slice(0, 1);
+}
+
+export function withUnit(field: PlacedField, fields: PlacedField[]): Value {
+  const next = fields.find(({ left, kind }) => left > field.left && kind !== 'mark');
+  const isBeside = next?.kind === 'unit' || (next?.kind === 'text' && looksLikeUnit(next.text));
+  return { ...field, unit: unitInside(field.text) || (isBeside ? next.text : '') };
+}
+
+function isBand(field: PlacedField): boolean {
+  const { role, kind, text } = field;
+  // A range that can't be read is kept too, so that its row gets marked.
+  if (role === 'range')
+    return couldBeRange(field) || (kind !== 'unit' && kind !== 'date' && DIGIT.test(text));
+  if (role === 'unknown') return couldBeRange(field);
+  return kind === 'range' && (BESIDE_RANGE.includes(role) || hasLetter(text));
+}
+
+const isRangeLabel = (field: PlacedField): boolean =>
+  !isFigure(field) &&
+  field.kind !== 'unit' &&
+  (isBandLabel(field.text) || headingRole(field.text) === 'range');
+
+export function bandsIn(fields: PlacedField[]): Band[] {
+  const all = fields.filter(isBand);
+  const inColumn = all.filter(({ role }) => role === 'range');
+  return (inColumn.length > 0 ? inColumn : all).map((field) => {
+    const before = fields[fields.indexOf(field) - 1];
+    return { ...field, label: before && isRangeLabel(before) ? before.text : '' };
+  });
+}
+
+export function markIn(fields: PlacedField[]): string | undefined {
+  return fields.find(({ kind, role }) => kind === 'mark' && !WITHOUT_MARKS.includes(role))?.text;
+}
+
+/** A date after the figures, with no heading, may be an earlier result's or the day of the analysis. */
+export function dateIn(fields: PlacedField[]): PrintedDate | undefined {
+  const date = fields.find(({ kind }) => kind === 'date');
+  if (!date) return undefined;
+  const isCollection = date.role === 'date' || (date.role !== 'reportDate' && date === fields[0]);
+  return { text: date.text, role: isCollection ? 'collected' : 'plain' };
+}
