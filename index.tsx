@@ -24,6 +24,7 @@ import { createNetInfoNetwork } from '@/services/network/netInfoNetwork';
 import { systemModel } from '@/services/onDeviceModel/systemModel';
 import { createExpoPicker } from '@/services/picker/expoPicker';
 import { expoPrinter } from '@/services/printer/expoPrinter';
+import { systemScreenLock } from '@/services/screenLock/systemScreenLock';
 import { createKeychain } from '@/services/secrets/keychain';
 import { systemSharing } from '@/services/sharing/systemSharing';
 import { createExpoSqliteDriver } from '@/services/sqlite/expoSqliteDriver';
@@ -55,6 +56,7 @@ const services: Services = {
   incomingLinks: withQuickActions(systemLinks),
   health: createPhoneHealth(systemClock.zone),
   ai: createAiClient(createHttpTransport(fetch, systemClock)),
+  screenLock: systemScreenLock,
 };
 const controls = { DatePicker: NativeDatePicker };
 

@@ -15,6 +15,7 @@ export interface DatabaseFile {
   open(key: string): Promise<void>;
   close(): Promise<void>;
   erase(): Promise<void>;
+  setAside(folder: string): Promise<void>;
   /** Tells which tables a committed write touched. Returns the way to stop listening. */
   onWrite(listener: WriteListener): () => void;
 }
@@ -103,6 +104,7 @@ export function createDatabase(driver: SqliteDriver): { db: Database; dbFile: Da
         }),
       close: () => inTurn(close),
       erase: () => inTurn(() => close().then(() => driver.remove())),
+      setAside: (folder) => inTurn(() => close().then(() => driver.setAside(folder))),
       onWrite(listener) {
         listeners.add(listener);
         return () => listeners.delete(listener);

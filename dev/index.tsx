@@ -4,8 +4,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { App } from '@/app/App';
 import { NativeDatePicker } from '@/components/fields/NativeDatePicker';
-import { SECRET_NAMES } from '@/services/secrets/types';
 import type { Services } from '@/services/types';
+import { orderDeleteAll } from '@/workflows/deletion/deleteAll';
+import { connectScenarioAi } from './sample/ai';
 import { fillWithSamples } from './sample/fill';
 import { launchParameters, scenario, type Scenario } from './scenario';
 import { ScenarioPanel } from './ScenarioPanel';
@@ -20,22 +21,18 @@ async function start(): Promise<Services> {
   return services;
 }
 
-async function erase({ dbFile, files, secrets }: Services): Promise<void> {
-  await dbFile.erase();
-  for (const name of await files.list('')) await files.remove(name);
-  for (const name of SECRET_NAMES) await secrets.remove(name);
-}
-
 function DevApp(): ReactNode {
   const [services, setServices] = useState<Services | null>(null);
   useEffect(() => void start().then(setServices), []);
 
   async function changeScenario(changes: Partial<Scenario>): Promise<void> {
     scenario.change(changes);
+    if (services && changes.ai) await connectScenarioAi(services);
     // The other stand-ins look at the scenario on each call.
     if (!services || !(changes.data ?? changes.health ?? changes.time)) return;
     setServices(null);
-    await (changes.time ? services.dbFile.close() : erase(services));
+    if (!changes.time) await orderDeleteAll(services);
+    await services.dbFile.close();
     setServices(await start());
   }
 

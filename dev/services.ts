@@ -8,6 +8,7 @@ import { createKeychain } from '@/services/secrets/keychain';
 import { systemSharing } from '@/services/sharing/systemSharing';
 import { createExpoSqliteDriver } from '@/services/sqlite/expoSqliteDriver';
 import type { Services } from '@/services/types';
+import { createFakeScreenLock } from '@/test/fakes/screenLock';
 import { scenario } from './scenario';
 import { createScenarioAi } from './standIns/ai';
 import {
@@ -63,5 +64,6 @@ export async function createDevServices(): Promise<Services> {
     ...surfaceStandIns,
     health: createScenarioHealth(clock),
     ai: createScenarioAi(clock),
+    screenLock: createFakeScreenLock(),
   };
 }

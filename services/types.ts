@@ -13,6 +13,7 @@ import type { Network } from './network/types';
 import type { OnDeviceModel } from './onDeviceModel/types';
 import type { Picker } from './picker/types';
 import type { Printer } from './printer/types';
+import type { ScreenLock } from './screenLock/types';
 import type { SecretStore } from './secrets/types';
 import type { Sharing } from './sharing/types';
 import type { Surface } from './surfaces/types';
@@ -41,4 +42,5 @@ export interface Services {
   incomingLinks: IncomingLinks;
   health: HealthSource;
   ai: AiClient;
+  screenLock: ScreenLock;
 }

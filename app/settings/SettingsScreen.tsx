@@ -8,6 +8,9 @@ import { LANGUAGE_NAMES } from '@/domain/language';
 import { GLUCOSE_UNITS } from '@/domain/settings';
 import { useServices } from '@/hooks/useServices';
 import { useSaveSettings, useSettings } from '@/hooks/useSettings';
+import { AiSection } from '../ai/AiSection';
+import { DataSection } from '../data/DataSection';
+import { AppLockSection } from '../lock/AppLockSection';
 import { HiddenWordsSection } from '../redaction/HiddenWordsSection';
 import { OnDeviceSection } from '../surfaces/OnDeviceSection';
 import { AboutCard } from './AboutCard';
@@ -41,8 +44,11 @@ export function SettingsScreen(): ReactNode {
           onChange={(glucoseUnit) => save({ glucoseUnit })}
         />
       </Section>
+      <AiSection />
       <OnDeviceSection />
       <HiddenWordsSection />
+      <AppLockSection />
+      <DataSection />
       <AboutCard />
       <Text variant="hint" tone="secondary" centered>
         {t('settings.version', { version: device.appVersion })}

@@ -1,55 +1,60 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { OverlayProvider } from '@/components/dialogs/Overlays';
 import { defaultSettings, type Settings } from '@/domain/settings';
 import { useServices } from '@/hooks/useServices';
 import type { Services } from '@/services/types';
 import { loadFonts } from '@/theme/fonts';
-import { openDatabase } from '@/workflows/openDatabase';
+import { launch } from '@/workflows/launch';
 import { loadSettings } from '@/workflows/settings';
+import { Guard } from '../lock/Guard';
 import { Navigation } from '../navigation/Navigation';
 import { Duties } from './Duties';
 import { Presentation } from './Presentation';
+import { StartFailureScreen } from './StartFailureScreen';
 
-interface Outcome {
-  settings: Settings;
-  /** Why the database would not open. */
-  failure: unknown;
+/** A new language shows only once its typefaces are in. The system's are better than no app. */
+async function withFonts(settings: Settings): Promise<Settings> {
+  await loadFonts(settings.language).catch(() => undefined);
+  return settings;
 }
 
-async function open(services: Services): Promise<Outcome> {
-  try {
-    await openDatabase(services);
-    return { settings: await loadSettings(services), failure: null };
-  } catch (failure) {
-    return {
-      settings: defaultSettings(services.device.languageTags, services.device.region),
-      failure,
-    };
-  }
-}
+const phoneDefaults = ({ device }: Services): Settings =>
+  defaultSettings(device.languageTags, device.region);
 
 /** Opens the database behind the splash, then shows the app in the user's language and theme. */
 export function Startup(): ReactNode {
   const services = useServices();
-  const { data } = useQuery({
-    queryKey: ['startup'],
+  const launched = useQuery({
+    queryKey: ['launch'],
+    queryFn: () => launch(services).then(() => true),
+  });
+  const stored = useQuery({
+    queryKey: ['settings'],
     meta: { settings: true },
-    async queryFn() {
-      const outcome = await open(services);
-      // Text in the system's typeface is better than no app.
-      await loadFonts(outcome.settings.language).catch(() => undefined);
-      return outcome;
-    },
+    enabled: launched.isSuccess,
+    queryFn: async () => withFonts(await loadSettings(services)),
+  });
+  const failure = stored.data ? null : (launched.error ?? stored.error);
+  const fallback = useQuery({
+    queryKey: ['defaultSettings'],
+    enabled: failure !== null,
+    queryFn: () => withFonts(phoneDefaults(services)),
   });
 
-  if (!data) return null;
+  const settings = stored.data ?? fallback.data;
+  if (!settings) return null;
   return (
-    <Presentation settings={data.settings}>
-      <OverlayProvider>
-        <Navigation />
-        <Duties />
-      </OverlayProvider>
+    <Presentation settings={settings}>
+      <Guard>
+        {failure ? (
+          <StartFailureScreen failure={failure} />
+        ) : (
+          <>
+            <Navigation />
+            <Duties />
+          </>
+        )}
+      </Guard>
     </Presentation>
   );
 }

@@ -31,7 +31,8 @@ export function DialogFrame({
   fullScreen,
   children,
   above,
-}: DialogFrameProps & { above?: ReactNode }): ReactNode {
+  covered,
+}: DialogFrameProps & { above?: ReactNode; covered?: boolean }): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -45,7 +46,7 @@ export function DialogFrame({
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView style={[styles.window, { backgroundColor: colors.scrim }]}>
-        <KeyboardAvoidingView behavior="padding" style={styles.window}>
+        <KeyboardAvoidingView aria-hidden={covered} behavior="padding" style={styles.window}>
           <Pressable
             aria-hidden
             focusable={false}

@@ -1,4 +1,5 @@
 import { useEffect, useId, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { createRequiredContext } from '../requiredContext';
 import { ConfirmDialog, type Question } from './ConfirmDialog';
 import { Toast, type ToastMessage } from './Toast';
@@ -26,6 +27,8 @@ export const useToast = (): Actions['toast'] => useActions().toast;
 
 /** `if (await confirm({ … }))` asks in a centred dialog. */
 export const useConfirm = (): Actions['confirm'] => useActions().confirm;
+
+export const useIsCovered = (): boolean => Boolean(useShown().cover);
 
 interface Props {
   /** Drawn over everything else, dialogs included. */
@@ -59,7 +62,9 @@ export function OverlayProvider({ cover, children }: Props): ReactNode {
   return (
     <ActionsContext value={actions}>
       <ShownContext value={{ topOutlet: outlets.at(-1), message, question, cover }}>
-        {children}
+        <View aria-hidden={Boolean(cover)} style={StyleSheet.absoluteFill}>
+          {children}
+        </View>
         <OverlayOutlet />
       </ShownContext>
     </ActionsContext>
@@ -77,11 +82,7 @@ export function OverlayOutlet(): ReactNode {
   useEffect(() => addOutlet(id), [addOutlet, id]);
 
   if (topOutlet !== id) return null;
-  const above = (
-    <>
-      {message && <Toast message={message} onDone={hideToast} />}
-      {cover}
-    </>
-  );
-  return question ? <ConfirmDialog {...question} above={above} /> : above;
+  if (cover) return cover;
+  const toast = message && <Toast message={message} onDone={hideToast} />;
+  return question ? <ConfirmDialog {...question} above={toast} /> : toast;
 }

@@ -10,9 +10,10 @@ const DATABASE_NAME = 'nadilo-dev.db';
 
 /** A browser has no SQLCipher, so this database is not encrypted. */
 export const browserSqlite: SqliteDriver = {
-  exists: async () => false,
+  exists: async () => localStorage.getItem('databaseKey') !== null,
   open: () => openExpoSqlite(DATABASE_NAME),
   remove: () => deleteDatabaseAsync(DATABASE_NAME),
+  setAside: () => Promise.reject(new Error('A browser cannot move its database.')),
 };
 
 export const browserSecrets: SecretStore = {

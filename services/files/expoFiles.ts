@@ -2,6 +2,9 @@ import { Directory, File, FileMode } from 'expo-file-system';
 import type { FileStore } from './types';
 
 export function createExpoFiles(root: Directory): FileStore {
+  const entryAt = (path: string): Directory | File | undefined =>
+    [new Directory(root, path), new File(root, path)].find(({ exists }) => exists);
+
   return {
     read: (path) => new File(root, path).bytes(),
     async readPart(path, offset, length) {
@@ -28,9 +31,11 @@ export function createExpoFiles(root: Directory): FileStore {
       const entries = directory.exists ? directory.list() : [];
       return entries.map((entry) => entry.name).sort();
     },
-    async remove(path) {
-      const entry = [new Directory(root, path), new File(root, path)].find(({ exists }) => exists);
-      entry?.delete();
+    remove: async (path) => entryAt(path)?.delete(),
+    async moveInto(path, folder) {
+      const destination = new Directory(root, folder);
+      destination.create({ intermediates: true, idempotent: true });
+      await entryAt(path)?.move(destination);
     },
     uri: async (path) => new File(root, path).uri,
   };

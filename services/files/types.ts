@@ -13,6 +13,8 @@ export interface FileStore {
   list(folder: string): Promise<string[]>;
   /** Removes a file, or a folder with all that it holds. A missing path is no error. */
   remove(path: string): Promise<void>;
+  /** Moves a file or a folder into another folder, keeping its name. A missing path is no error. */
+  moveInto(path: string, folder: string): Promise<void>;
   /** An address that an image view, the share sheet or a native module can open. */
   uri(path: string): Promise<string>;
 }

@@ -1,5 +1,5 @@
 /** Everything that Nadilo keeps in the keychain. */
-export const SECRET_NAMES = ['databaseKey', 'aiKey'] as const;
+export const SECRET_NAMES = ['databaseKey', 'aiKey', 'recoveryCode'] as const;
 
 export type SecretName = (typeof SECRET_NAMES)[number];
 

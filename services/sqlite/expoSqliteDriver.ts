@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection, SqliteDriver, SqlValue } from '@/db/driver';
 import type { FileStore } from '@/services/files/types';
 
@@ -22,11 +22,13 @@ export async function openExpoSqlite(name: string, directory?: string): Promise<
 
 /** SQLCipher, on a file at the top of the data folder. */
 export function createExpoSqliteDriver(files: FileStore): SqliteDriver {
-  const exists = async (): Promise<boolean> => (await files.size(DATABASE_NAME)) !== null;
+  // A journal may lie beside the database, under the same name with a suffix.
+  const ownFiles = async (): Promise<string[]> =>
+    (await files.list('')).filter((name) => name.startsWith(DATABASE_NAME));
   const folderPath = async (): Promise<string> => decodeURI(new URL(await files.uri('')).pathname);
 
   return {
-    exists,
+    exists: async () => (await files.size(DATABASE_NAME)) !== null,
     async open(key) {
       const connection = await openExpoSqlite(DATABASE_NAME, await folderPath());
       // A raw key skips SQLCipher's slow stretching, which only a password needs.
@@ -34,7 +36,10 @@ export function createExpoSqliteDriver(files: FileStore): SqliteDriver {
       return connection;
     },
     async remove() {
-      if (await exists()) await deleteDatabaseAsync(DATABASE_NAME, await folderPath());
+      for (const name of await ownFiles()) await files.remove(name);
+    },
+    async setAside(folder) {
+      for (const name of await ownFiles()) await files.moveInto(name, folder);
     },
   };
 }

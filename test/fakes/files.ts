@@ -8,6 +8,9 @@ export function createMemoryFiles(name: string, contents = new Map<string, Uint8
     return bytes;
   }
 
+  const pathsUnder = (target: string) =>
+    [...contents.keys()].filter((path) => path === target || path.startsWith(`${target}/`));
+
   const store: FileStore = {
     read: async (path) => bytesAt(path).slice(),
     readPart: async (path, offset, length) => bytesAt(path).slice(offset, offset + length),
@@ -27,9 +30,11 @@ export function createMemoryFiles(name: string, contents = new Map<string, Uint8
         ...new Set(inside.map((path) => path.slice(prefix.length).replace(/\/.*/, ''))),
       ].sort();
     },
-    async remove(target) {
-      for (const path of [...contents.keys()]) {
-        if (path === target || path.startsWith(`${target}/`)) contents.delete(path);
+    remove: async (target) => pathsUnder(target).forEach((path) => contents.delete(path)),
+    async moveInto(target, folder) {
+      for (const path of pathsUnder(target)) {
+        contents.set(`${folder}/${path.slice(target.lastIndexOf('/') + 1)}`, bytesAt(path));
+        contents.delete(path);
       }
     },
     uri: async (path) => `memory://${name}/${path}`,

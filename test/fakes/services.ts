@@ -17,6 +17,7 @@ import { createFakeNetwork } from './network';
 import { createFakeOnDeviceModel } from './onDeviceModel';
 import { createFakePicker } from './picker';
 import { createFakePrinter } from './printer';
+import { createFakeScreenLock } from './screenLock';
 import { createMemorySecrets } from './secrets';
 import { createFakeSharing } from './sharing';
 import { createMemoryDriver } from './sqlite';
@@ -48,6 +49,7 @@ export function createFakeServices() {
     incomingLinks: createFakeIncomingLinks(),
     health: createFakeHealth(),
     ai: createFakeAi(),
+    screenLock: createFakeScreenLock(),
   };
 }
 

@@ -8,6 +8,7 @@ interface MemoryDriver extends SqliteDriver {
   onStatement: (sql: string) => void;
   /** The file's bytes as of its last closing. */
   file: Uint8Array | null;
+  filesSetAside: (Uint8Array | null)[];
 }
 
 /** Real SQLite in memory. It does not encrypt, but like SQLCipher it opens only with its own key. */
@@ -16,6 +17,7 @@ export function createMemoryDriver(file: Uint8Array | null = null) {
 
   const driver: MemoryDriver = {
     file,
+    filesSetAside: [],
     onStatement: () => undefined,
     exists: async () => driver.file !== null || fileKey !== null,
     async open(key) {
@@ -40,6 +42,10 @@ export function createMemoryDriver(file: Uint8Array | null = null) {
           database.close();
         },
       };
+    },
+    async setAside() {
+      driver.filesSetAside.push(driver.file);
+      await driver.remove();
     },
     async remove() {
       driver.file = null;

@@ -7,6 +7,7 @@ import {
 } from '@/db/deletion';
 import { writeAll } from '@/db/writes';
 import type { Services } from '@/services/types';
+import { OUTGOING_FOLDER } from '../backup/outgoing';
 import { removeHandoutFiles } from '../handout/files';
 import { revokePending } from '../handout/revoke';
 import { timestamp } from '../time';
@@ -47,12 +48,13 @@ export async function countAlsoDeleted(
 
 /** Deletes a record with all that was made from it. Returns how many links could not be revoked yet. */
 export async function deleteRecord(services: Services, record: RecordRef): Promise<number> {
-  const { db, files } = services;
+  const { db, files, cache } = services;
   const deletion = await findDeletion(db, record);
   await writeAll(db, deletionWrites(db, deletion));
 
   // The rows are gone, so the deletion has happened. A file that stays is swept at the next launch.
   await Promise.allSettled([
+    cache.remove(OUTGOING_FOLDER),
     ...deletion.documents.map(({ localPath }) => files.remove(localPath)),
     removeHandoutFiles(
       services,

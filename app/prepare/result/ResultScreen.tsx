@@ -111,12 +111,7 @@ export function ResultScreen({ route }: StaticScreenProps<{ id: string }>): Reac
         <>
           <PrimaryButton
             label={t('prepare.result.handout')}
-            onPress={() =>
-              navigation.dispatch({
-                type: 'NAVIGATE',
-                payload: { name: 'Handout', params: { prepDocId: id } },
-              })
-            }
+            onPress={() => navigation.navigate('Handout', { prepDocId: id })}
           />
           <Disclaimer />
         </>

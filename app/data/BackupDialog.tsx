@@ -1,0 +1,99 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/buttons/Button';
+import { PrimaryButton } from '@/components/buttons/PrimaryButton';
+import { Dialog } from '@/components/dialogs/Dialog';
+import { useToast } from '@/components/dialogs/Overlays';
+import { CheckRow } from '@/components/fields/CheckRow';
+import { Field } from '@/components/fields/Field';
+import { boxSurface } from '@/components/fields/TextBox';
+import { ProgressBar } from '@/components/states/ProgressBar';
+import { Text } from '@/components/Text';
+import { useWording } from '@/components/wording';
+import { markBackedUp } from '@/db/backup';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/theme/theme';
+import { makeBackup, type Backup } from '@/workflows/backup/makeBackup';
+import { shareOutgoing } from '@/workflows/backup/outgoing';
+
+function RecoveryCode({ code }: { code: string }): ReactNode {
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const { device } = useServices();
+  const toast = useToast();
+  const copy = useAction(async () => {
+    await device.copyText(code);
+    toast(t('data.backup.copied'));
+  });
+  return (
+    <Field label={t('data.recoveryCode')}>
+      <Text variant="figure" centered selectable style={boxSurface(colors)}>
+        {code}
+      </Text>
+      <Button icon="copy-outline" label={t('data.backup.copy')} onPress={copy.run} />
+    </Field>
+  );
+}
+
+export function BackupDialog({ code, onClose }: { code: string; onClose: () => void }): ReactNode {
+  const { t } = useWording();
+  const services = useServices();
+  const toast = useToast();
+  const [codeIsKept, setCodeIsKept] = useState(false);
+  const [progress, setProgress] = useState(0);
+  const [shared, setShared] = useState<Backup | null>(null);
+
+  const share = useAction(async () => {
+    const backup = shared ?? (await makeBackup(services, setProgress));
+    await shareOutgoing(services, backup.path, 'application/octet-stream');
+    setShared(backup);
+  });
+
+  // The share sheet never tells whether the file was saved, so only the user can.
+  const confirmSaved = useAction(async ({ newResultIds }: Backup) => {
+    await markBackedUp(services.db, newResultIds);
+    toast(t('data.backup.done'));
+    onClose();
+  });
+
+  if (shared) {
+    const answers = (
+      <>
+        <PrimaryButton label={t('data.backup.saved')} onPress={() => confirmSaved.run(shared)} />
+        <Button bare label={t('data.backup.shareAgain')} onPress={share.run} />
+      </>
+    );
+    return (
+      <Dialog title={t('data.backup.title')} onClose={onClose} footer={answers}>
+        <Text variant="voice">{t('data.backup.didYouSave')}</Text>
+      </Dialog>
+    );
+  }
+
+  return (
+    <Dialog
+      title={t('data.backup.title')}
+      busy={share.busy}
+      onClose={onClose}
+      footer={
+        <PrimaryButton
+          label={t('data.backup.create')}
+          disabled={!codeIsKept}
+          busy={share.busy}
+          onPress={share.run}
+        />
+      }
+    >
+      <Text variant="voice">{t('data.backup.explanation')}</Text>
+      <RecoveryCode code={code} />
+      <CheckRow title={t('data.backup.codeIsKept')} checked={codeIsKept} onChange={setCodeIsKept} />
+      {share.busy && (
+        <ProgressBar
+          label={t('data.backup.create')}
+          done={Math.round(100 * progress)}
+          total={100}
+        />
+      )}
+    </Dialog>
+  );
+}
