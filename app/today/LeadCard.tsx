@@ -18,6 +18,7 @@ import { describeRead } from '@/workflows/reads/describeRead';
 import { periodText, readingFigures, signalName } from '@/workflows/reads/signalWords';
 import { READ_ICONS } from './icons';
 import { PositionBadge } from './PositionBadge';
+import { ReadBody } from './ReadBody';
 import { useSignalWording } from './useSignalWording';
 
 function LeadFigure({ read, lead }: { read: Read; lead: JudgedSignal }): ReactNode {
@@ -87,7 +88,7 @@ export function LeadCard({ read, cycleDay }: { read: Read; cycleDay: number | nu
         {headline}
       </Text>
       {read.lead && <LeadFigure read={read} lead={read.lead} />}
-      {body !== '' && <Text variant="voice">{body}</Text>}
+      <ReadBody read={read} body={body} />
       {read.state === 'building' && <BaselineProgress read={read} />}
       {cycleDay !== null && <CycleLine day={cycleDay} />}
       <Inline>

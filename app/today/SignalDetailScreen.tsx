@@ -11,12 +11,12 @@ import { Inline } from '@/components/Stack';
 import { Loading } from '@/components/states/Loading';
 import { Text } from '@/components/Text';
 import type { Signal } from '@/domain/health/types';
-import { isJudged } from '@/domain/reads/signals';
+import { isJudged, type SignalReading } from '@/domain/reads/signals';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { space } from '@/theme/layout';
 import { READ_TABLES } from '@/workflows/reads/currentRead';
-import { loadSignalDetail, type SignalDetail } from '@/workflows/reads/signalDetail';
+import { loadSignalDetail } from '@/workflows/reads/signalDetail';
 import {
   originText,
   readingFigures,
@@ -36,13 +36,12 @@ const SPANS = [
   { name: 'year', days: 365 },
 ] as const;
 
-function LatestReading({ detail: { reading, to } }: { detail: SignalDetail }): ReactNode {
+function LatestReading({ reading }: { reading: SignalReading }): ReactNode {
   const wording = useSignalWording();
   const { value, unit, range } = readingFigures(wording, reading);
   const notes = [
     !isJudged(reading) && whyNotJudged(wording, reading),
     range && wording.t('reads.usually', { range }),
-    originText(wording, reading, to),
   ];
   return (
     <View>
@@ -68,7 +67,10 @@ export function SignalDetailScreen({ route }: StaticScreenProps<{ type: Signal }
   });
 
   return (
-    <Screen title={signalName(wording, type)}>
+    <Screen
+      title={signalName(wording, type)}
+      subtitle={detail && originText(wording, detail.reading, detail.to)}
+    >
       {detail ? (
         <>
           <Card
@@ -77,7 +79,7 @@ export function SignalDetailScreen({ route }: StaticScreenProps<{ type: Signal }
             icon={SIGNAL_ICONS[type]}
             info={t('today.detail.info')}
           >
-            <LatestReading detail={detail} />
+            <LatestReading reading={detail.reading} />
             <SignalChart
               key={detail.from}
               type={type}

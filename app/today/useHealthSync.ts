@@ -1,9 +1,13 @@
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useOnEachVisit } from '@/hooks/useOnEachVisit';
 import { useServices } from '@/hooks/useServices';
 import type { HealthStatus } from '@/services/health/types';
 import { refreshHealth, syncHealth, type SyncOutcome } from '@/workflows/reads/sync';
 import { useReadMoment } from './useReadMoment';
+
+const SYNC_KEY = ['healthSync'];
+const UNLESS_RUNNING = { cancelRefetch: false };
 
 export interface HealthSync {
   running: boolean;
@@ -14,33 +18,33 @@ export interface HealthSync {
   refresh: () => Promise<SyncOutcome>;
 }
 
-/** Syncs at launch, on each return to the app and when the read moves on. Callers share one sync. */
+/** Syncs at launch, on each return to the app, and when the read moves on. */
 export function useHealthSync(): HealthSync {
   const services = useServices();
   const client = useQueryClient();
-  const queryKey = ['healthSync', useReadMoment()];
-  const sync = useQuery({
-    queryKey,
-    queryFn: () => syncHealth(services),
-    placeholderData: keepPreviousData,
-  });
+  const moment = useReadMoment();
   const status = useQuery({ queryKey: ['healthStatus'], queryFn: () => services.health.status() });
+  const { data, isError, isFetching, refetch } = useQuery({
+    queryKey: SYNC_KEY,
+    queryFn: () => syncHealth(services),
+  });
 
+  useEffect(() => void refetch(UNLESS_RUNNING), [moment, refetch]);
   useOnEachVisit(() => {
-    void sync.refetch({ cancelRefetch: false });
+    void refetch(UNLESS_RUNNING);
     void status.refetch();
   });
 
   return {
-    running: sync.isFetching,
-    outcome: sync.isError ? 'incomplete' : sync.data,
+    running: isFetching,
+    outcome: isError ? 'incomplete' : data,
     status: status.data,
     async refresh() {
       void status.refetch();
       const outcome = await refreshHealth(services);
       // A sync that is still waiting on the store has nothing to add to this.
-      await client.cancelQueries({ queryKey });
-      client.setQueryData(queryKey, outcome);
+      await client.cancelQueries({ queryKey: SYNC_KEY });
+      client.setQueryData(SYNC_KEY, outcome);
       return outcome;
     },
   };

@@ -3,7 +3,7 @@ import { groupBy } from '@/domain/collections';
 import { sum } from '@/domain/statistics';
 import { isReading, type HourlySteps } from './types';
 
-const HOURS_IN_DAY = 24;
+export const HOURS_IN_DAY = 24;
 
 /** Nobody takes the same number of steps in this many hours and none in the others. */
 const EVEN_HOURS = 6;

@@ -116,3 +116,15 @@ describe('glucose', () => {
     });
   });
 });
+
+describe('the picture', () => {
+  it('at midday sets each hour’s steps beside that hour’s usual', () => {
+    const { comparisons } = readAt(NOON, [steps(3100)], stepsByNoon([...usually(3000, 600), 3100]));
+    expect(comparisons[9]).toEqual({ value: 3100, usual: 3000 });
+  });
+
+  it('in the evening has the week’s nights, with a gap for a missing one', () => {
+    const { comparisons } = readAt(EVENING, [sleep(401, 402, 403, null, 405, 406, 407)]);
+    expect(comparisons.map(({ value }) => value)).toEqual([401, 402, 403, null, 405, 406, 407]);
+  });
+});

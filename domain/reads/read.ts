@@ -1,15 +1,9 @@
-import { addDays, dayNumber, type IsoDate } from '@/domain/calendar';
-import {
-  isReading,
-  SIGNALS,
-  toMetricDaily,
-  type HourlySteps,
-  type MetricDaily,
-  type Signal,
-} from '@/domain/health/types';
-import { mean, sum } from '@/domain/statistics';
+import { addDays, dayNumber, eachDay, type IsoDate } from '@/domain/calendar';
+import { SIGNALS, type HourlySteps, type MetricDaily, type Signal } from '@/domain/health/types';
+import { mean } from '@/domain/statistics';
 import { BASELINE_WINDOW_DAYS } from './baseline';
 import { historyOf, wholeDaysBetween, seriesOf, valuesOf, type History } from './history';
+import { compareHours, judgeSteps, type Comparison } from './pace';
 import {
   isInside,
   isJudged,
@@ -47,36 +41,13 @@ export interface Read extends ReadWindow {
   daySteps: Pick<SignalReading, 'value' | 'baseline'>;
   /** Over the last 7 whole days, when most of them were recorded. */
   weekMeans: Record<'sleepMin' | 'steps', number | null>;
+  /** What the read draws: the steps of each hour at midday, the week's nights in the evening. */
+  comparisons: Comparison[];
 }
 
 /** The same for a day and kind, however often the read is worked out. */
 export function readId(date: IsoDate, kind: ReadKind | 'ninetyDay'): string {
   return `${date}-${kind}`;
-}
-
-/** Today's steps against other days' by the same hour, as far as today's hours have been read. */
-function judgePace(
-  hourly: HourlySteps[],
-  { date, hour }: ReadWindow,
-  source: string,
-): SignalReading {
-  const hoursRead = hourly.find((day) => day.date === date)?.counts.length ?? 0;
-  const byHour = Math.min(hour ?? hoursRead, hoursRead);
-  const totals = hourly
-    .filter(({ counts }) => counts.length >= byHour)
-    .map((day) => ({ date: day.date, value: sum(day.counts.slice(0, byHour)), source }))
-    .filter(isReading)
-    .map((total) => toMetricDaily('steps', total));
-  return { ...judgeSeries(seriesOf('steps', totals), date), byHour };
-}
-
-function judgeSteps(history: History, hourly: HourlySteps[], window: ReadWindow): SignalReading {
-  const wholeDay = judgeSignal(history, 'steps', window.date);
-  if (window.hour === null) return wholeDay;
-
-  const pace = judgePace(hourly, window, wholeDay.source);
-  if (window.kind !== 'morning' && isJudged(pace)) return pace;
-  return judgeSignal(history, 'steps', addDays(window.date, -1));
 }
 
 function judgeGlucose(rows: MetricDaily[], { date, kind }: ReadWindow): SignalReading {
@@ -110,6 +81,24 @@ function weekMean(history: History, type: Signal, lastDate: IsoDate): number | n
   return days.length > WEEK_DAYS / 2 ? mean(valuesOf(days)) : null;
 }
 
+function compareNights(history: History, date: IsoDate): Comparison[] {
+  const { baseline } = judgeSignal(history, 'sleepMin', date);
+  if (!baseline || weekMean(history, 'sleepMin', date) === null) return [];
+  return eachDay(addDays(date, 1 - WEEK_DAYS), date).map((night) => ({
+    value: judgeSignal(history, 'sleepMin', night).value,
+    usual: baseline.mean,
+  }));
+}
+
+function comparisonsFor(
+  { kind, date }: ReadWindow,
+  history: History,
+  hourly: HourlySteps[],
+): Comparison[] {
+  if (kind === 'morning') return [];
+  return kind === 'midday' ? compareHours(hourly, date) : compareNights(history, date);
+}
+
 function stateOf(history: History, signals: SignalReading[]): ReadState {
   if (signals.some(isJudged)) return 'ready';
   if (signals.some(({ baseline }) => baseline)) return 'waiting';
@@ -141,5 +130,6 @@ export function computeRead(window: ReadWindow, rows: MetricDaily[], hourly: Hou
       sleepMin: weekMean(history, 'sleepMin', window.date),
       steps: weekMean(history, 'steps', addDays(window.date, -1)),
     },
+    comparisons: comparisonsFor(window, history, hourly),
   };
 }

@@ -10,7 +10,7 @@ export const reads: Translation<typeof english> = {
     glucose: 'Glukose',
     steps: 'Schritte',
   },
-  units: { sleepMin: 'Std.', hrv: 'ms', restingHr: 'bpm', steps: 'Schritte' },
+  units: { sleepMin: 'h', hrv: 'ms', restingHr: 'bpm', steps: 'Schritte' },
   stepCount_one: '{{number}} Schritt',
   stepCount_other: '{{number}} Schritte',
   hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',

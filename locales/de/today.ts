@@ -9,7 +9,9 @@ export const today: Translation<typeof english> = {
   readingsSoFar: 'Bisherige Messwerte',
   daysToGo_one: 'Noch {{count}} Tag',
   daysToGo_other: 'Noch {{count}} Tage',
-  cycle: 'Tag {{day}} Ihres Zyklus. Schlaf und Herzsignale schwanken im Verlauf oft ein wenig.',
+  cycle: 'Tag {{day}} Ihres Zyklus, der diese Werte leicht verschieben kann.',
+  subjects: { midday: 'Ihr Tempo', evening: 'Der Tag in Kürze' },
+  bars: { steps: 'Schritte je Stunde, grau: üblich', sleep: 'Schlaf je Nacht, grau: üblich' },
   shortNames: {
     sleepMin: 'Schlaf',
     hrv: 'HRV',

@@ -93,8 +93,8 @@ export const reads = {
     stepsAndSleep: 'The day comes to {{steps}}, on {{sleep}} of sleep.',
     allInside: 'Nothing left your usual range.',
     noneInside: 'It was a day unlike your usual ones, which happens now and then.',
-    someInside_one: '{{count}} of your {{total}} signals stayed in its usual range.',
-    someInside_other: '{{count}} of your {{total}} signals stayed in their usual range.',
+    someInside_one: 'Of your {{total}} signals, {{count}} stayed in range.',
+    someInside_other: 'Of your {{total}} signals, {{count}} stayed in range.',
   },
   weekSleep: {
     usual: 'This past week you slept {{sleep}} a night, much as you usually do.',

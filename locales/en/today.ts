@@ -6,7 +6,9 @@ export const today = {
   readingsSoFar: 'Readings so far',
   daysToGo_one: '{{count}} day to go',
   daysToGo_other: '{{count}} days to go',
-  cycle: 'Day {{day}} of your cycle. Sleep and heart signals often shift a little across it.',
+  cycle: 'Day {{day}} of your cycle, which can nudge these numbers.',
+  subjects: { midday: 'Momentum', evening: 'The day in short' },
+  bars: { steps: 'Steps by the hour, against usual', sleep: 'Sleep by night, against usual' },
   shortNames: {
     sleepMin: 'Sleep',
     hrv: 'HRV',

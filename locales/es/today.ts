@@ -9,8 +9,12 @@ export const today: Translation<typeof english> = {
   readingsSoFar: 'Mediciones hasta ahora',
   daysToGo_one: 'Falta {{count}} día',
   daysToGo_other: 'Faltan {{count}} días',
-  cycle:
-    'Día {{day}} de tu ciclo. El sueño y las señales del corazón suelen variar un poco a lo largo de él.',
+  cycle: 'Día {{day}} de tu ciclo, que puede influir un poco en estas cifras.',
+  subjects: { midday: 'Tu ritmo', evening: 'El día en breve' },
+  bars: {
+    steps: 'Pasos por hora; en gris, lo habitual',
+    sleep: 'Sueño por noche; en gris, lo habitual',
+  },
   shortNames: {
     sleepMin: 'Sueño',
     hrv: 'VFC',

@@ -9,8 +9,9 @@ export const today: Translation<typeof english> = {
   readingsSoFar: 'Mesures du jour',
   daysToGo_one: 'Encore {{count}} jour',
   daysToGo_other: 'Encore {{count}} jours',
-  cycle:
-    'Jour {{day}} de votre cycle. Le sommeil et les signaux cardiaques varient souvent un peu au fil du cycle.',
+  cycle: 'Jour {{day}} de votre cycle, qui peut faire varier un peu ces mesures.',
+  subjects: { midday: 'Votre rythme', evening: 'La journée en bref' },
+  bars: { steps: 'Pas par heure, habitude en gris', sleep: 'Sommeil par nuit, habitude en gris' },
   shortNames: {
     sleepMin: 'Sommeil',
     hrv: 'VFC',

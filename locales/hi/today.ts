@@ -9,7 +9,9 @@ export const today: Translation<typeof english> = {
   readingsSoFar: 'अब तक की रीडिंग',
   daysToGo_one: '{{count}} दिन बाकी',
   daysToGo_other: '{{count}} दिन बाकी',
-  cycle: 'आपके मासिक चक्र का दिन {{day}}। चक्र के दौरान नींद और धड़कन के संकेत अक्सर थोड़े बदलते हैं।',
+  cycle: 'आपके मासिक चक्र का दिन {{day}}। इससे ये आँकड़े थोड़े बदल सकते हैं।',
+  subjects: { midday: 'आपकी रफ़्तार', evening: 'दिन एक नज़र में' },
+  bars: { steps: 'हर घंटे के कदम, आम के मुकाबले', sleep: 'हर रात की नींद, आम के मुकाबले' },
   shortNames: { sleepMin: 'नींद', hrv: 'HRV', restingHr: 'धड़कन', glucose: 'ग्लूकोज़', steps: 'कदम' },
   lead: {
     label: 'सबसे अहम बात',

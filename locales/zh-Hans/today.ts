@@ -8,7 +8,9 @@ export const today: TranslationWithoutSingulars<typeof english> = {
   earlier: '之前的简报',
   readingsSoFar: '目前的数据',
   daysToGo_other: '还差 {{count}} 天',
-  cycle: '月经周期第 {{day}} 天。睡眠和心脏指标常会随周期略有变化。',
+  cycle: '月经周期第 {{day}} 天，这些数值可能随周期略有变化。',
+  subjects: { midday: '今天的节奏', evening: '一天小结' },
+  bars: { steps: '每小时步数，灰色为平时', sleep: '每晚睡眠，灰色为平时' },
   shortNames: {
     sleepMin: '睡眠',
     hrv: '心率变异性',

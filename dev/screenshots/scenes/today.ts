@@ -6,6 +6,7 @@ const openLook = ({ tap, t }: Phone): Promise<void> => tap(t('today.look.title')
 
 export const scenes: Scene[] = [
   { name: 'today-morning', scenario: morning },
+  { name: 'today-offline', scenario: { ...morning, network: 'offline' } },
   { name: 'today-midday', scenario: { time: '13:00' } },
   { name: 'today-evening', scenario: { time: '20:00' } },
   { name: 'today-after-midnight', scenario: { time: '01:30' } },
