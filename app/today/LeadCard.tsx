@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AskAboutButton } from '@/app/ai/AskAboutButton';
+import { ReadInWords } from '@/app/ai/ReadInWords';
 import { Button } from '@/components/buttons/Button';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Card } from '@/components/cards/Card';
@@ -92,12 +94,14 @@ export function LeadCard({ read, cycleDay }: { read: Read; cycleDay: number | nu
       {read.state === 'building' && <BaselineProgress read={read} />}
       {cycleDay !== null && <CycleLine day={cycleDay} />}
       <Inline>
+        {read.lead && <AskAboutButton read={read} />}
         <Button
           label={t('today.look.title')}
           icon="analytics"
           onPress={() => navigation.navigate('NinetyDayLook')}
         />
       </Inline>
+      {read.lead && <ReadInWords read={read} />}
     </Card>
   );
 }

@@ -1,6 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AskAboutButton } from '@/app/ai/AskAboutButton';
+import { OfflineNotice } from '@/app/ai/OfflineNotice';
 import { Pill } from '@/components/buttons/Pill';
 import { Card } from '@/components/cards/Card';
 import { Rows } from '@/components/cards/Rows';
@@ -102,6 +104,10 @@ export function SignalDetailScreen({ route }: StaticScreenProps<{ type: Signal }
           </Card>
           <Card label={t('today.detail.about')} icon="book">
             <Text variant="voice">{t(`today.about.${type}`)}</Text>
+            <OfflineNotice />
+            <Inline>
+              <AskAboutButton signal={type} />
+            </Inline>
           </Card>
           <Card label={t('today.detail.recent')} icon="time">
             <Rows>

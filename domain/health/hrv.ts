@@ -3,6 +3,18 @@ import { dailyMeansBySource, type Sample } from './samples';
 import type { SleepSession } from './sleep';
 import { toMetricDaily, type HrvStatistic, type MetricDaily } from './types';
 
+/** Each is dated by its session. Both lists are walked once, since a ring gives thousands. */
+function takenAsleep(samples: readonly Sample[], sessions: readonly SleepSession[]): Sample[] {
+  const asleep = [];
+  const sessionsToCome = [...sessions];
+  for (const sample of [...samples].sort((one, other) => one.at - other.at)) {
+    while (sessionsToCome[0] && sessionsToCome[0].end < sample.at) sessionsToCome.shift();
+    const session = sessionsToCome[0];
+    if (session && session.start <= sample.at) asleep.push({ ...sample, ownDate: session.date });
+  }
+  return asleep;
+}
+
 /**
  * Two means a day for each source: of the samples taken asleep, and of them all. Each has its own
  * baseline, so a night without the watch is compared with whole days and not with nights.
@@ -13,10 +25,7 @@ export function hrvDays(
   statistic: HrvStatistic,
   zone: TimeZone,
 ): MetricDaily[] {
-  const asleep = samples.flatMap((sample) => {
-    const session = sessions.find(({ start, end }) => start <= sample.at && sample.at <= end);
-    return session ? { ...sample, ownDate: session.date } : [];
-  });
+  const asleep = takenAsleep(samples, sessions);
   return [
     ...dailyMeansBySource(asleep, zone).map((day) =>
       toMetricDaily('hrv', day, `${statistic}Asleep`),

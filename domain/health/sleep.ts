@@ -22,7 +22,7 @@ export interface SleepSession {
   spans: SleepSpan[];
 }
 
-/** Time that several spans cover counts once, whether they come from two devices or from one. */
+/** Oldest first. Time that several spans cover counts once, whichever devices they come from. */
 export function sleepSessions(spans: readonly SleepSpan[], zone: TimeZone): SleepSession[] {
   const sessions: SleepSession[] = [];
   for (const span of [...spans].sort((one, other) => one.start - other.start)) {
