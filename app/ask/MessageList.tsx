@@ -7,6 +7,7 @@ import type { Covered } from '@/components/screen/ScreenFrame';
 import { useWording } from '@/components/wording';
 import { listMessages, type StoredMessage } from '@/db/ai/conversations';
 import { messages } from '@/db/schema/ai';
+import { MESSAGES_A_PAGE } from '@/domain/ai/conversation';
 import { useServices } from '@/hooks/useServices';
 import { useStoredPages } from '@/hooks/useStored';
 import { radius, space } from '@/theme/layout';
@@ -15,8 +16,6 @@ import { ChatEnd } from './ChatEnd';
 import { Question } from './Question';
 import { Reply } from './Reply';
 import type { Chat } from './useChat';
-
-const PAGE_SIZE = 20;
 
 /** Scrolled further than this, the user is reading something earlier and new words must not move it. */
 const NEAR_LATEST = 120;
@@ -39,8 +38,8 @@ export function MessageList({ chat, covered }: { chat: Chat; covered: Covered })
   const { items, loadMore } = useStoredPages<StoredMessage>({
     key: ['messages', chat.id],
     tables: [messages],
-    pageSize: PAGE_SIZE,
-    load: (last) => listMessages(db, chat.id, PAGE_SIZE, last),
+    pageSize: MESSAGES_A_PAGE,
+    load: (last) => listMessages(db, chat.id, MESSAGES_A_PAGE, last),
   });
 
   const sending = chat.running !== undefined;

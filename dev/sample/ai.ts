@@ -8,7 +8,6 @@ import { disconnect, saveAccount } from '@/workflows/ai/connection';
 import { runJob } from '@/workflows/ai/jobs/runJob';
 import { proposeExplanation, proposeQuestion } from '@/workflows/ai/proposals';
 import { loadSettings } from '@/workflows/settings';
-import { timestamp } from '@/workflows/time';
 import { wordingFor } from '@/workflows/wording';
 import { scenario } from '../scenario';
 import { SAMPLE_ACCOUNT, STAND_IN_MODELS } from '../standIns/ai';

@@ -5,6 +5,7 @@ import type { Source } from './context';
 
 export const MAX_QUESTION_LENGTH = 8000;
 export const MAX_TITLE_LENGTH = 60;
+export const MESSAGES_A_PAGE = 20;
 
 export interface Conversation {
   id: string;

@@ -15,6 +15,11 @@ export interface Line {
   heard(): void;
 }
 
+/** Stop must work at once, however long the phone's network stack takes to close a stream. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+}
+
 /** `send` has to stream its response bodies, as `expo/fetch` does. The SDK loads on first use. */
 export function createHttpTransport(send: typeof fetch, clock: Clock): AiTransport {
   async function overLine<Reply>(
@@ -22,24 +27,26 @@ export function createHttpTransport(send: typeof fetch, clock: Clock): AiTranspo
     silenceMs: number,
     cancel?: AbortSignal,
   ): Promise<Reply> {
+    if (cancel?.aborted) throw new AiError('cancelled');
     const controller = new AbortController();
     const hangUp = (): void => controller.abort();
     let timer = setTimeout(hangUp, silenceMs);
-    if (cancel?.aborted) hangUp();
     cancel?.addEventListener('abort', hangUp);
 
+    const line: Line = {
+      // A redirect would carry the key and the text to an address that the user never chose.
+      fetch: (url, options) => send(url, { ...options, redirect: 'error', credentials: 'omit' }),
+      clock,
+      signal: controller.signal,
+      heard() {
+        clearTimeout(timer);
+        if (!controller.signal.aborted) timer = setTimeout(hangUp, silenceMs);
+      },
+    };
     try {
-      return await request({
-        // A redirect would carry the key and the text to an address that the user never chose.
-        fetch: (url, options) => send(url, { ...options, redirect: 'error', credentials: 'omit' }),
-        clock,
-        signal: controller.signal,
-        heard() {
-          clearTimeout(timer);
-          timer = setTimeout(hangUp, silenceMs);
-        },
-      });
+      return await Promise.race([request(line), rejectOnAbort(line.signal)]);
     } catch (error) {
+      hangUp();
       if (cancel?.aborted) throw new AiError('cancelled');
       // The SDK's own errors hold the prompt, so none gets past here.
       throw error instanceof AiError ? error : new AiError('unreachable');

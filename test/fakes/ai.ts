@@ -9,7 +9,7 @@ type Answer = (call: AiCall) => Promise<string>;
 export const USUAL_REPLY = 'Here is what your summaries show.';
 
 /** Every word of a request, as one string. */
-export function wordsOf({ instructions, messages }: Prompt) {
+function wordsOf({ instructions, messages }: Prompt) {
   return [instructions, ...messages.map(({ content }) => content)].join('\n');
 }
 
@@ -60,19 +60,23 @@ export function createFakeAi() {
     failWith(failure: AiFailure, resetsAt: string | null = null) {
       script.push(() => Promise.reject(new AiError(failure, resetsAt)));
     },
-    /** The next reply stays open, for the test to write piece by piece. */
+    /** The next reply stays open. Once it has `started`, the test writes it piece by piece. */
     replySlowly() {
-      const reply = { write: (_more: string) => {}, end: () => {} };
-      script.push(
-        (call) =>
-          new Promise((resolve, reject) => {
-            let text = '';
-            reply.write = (more) => call.onText((text += more));
-            reply.end = () => resolve(text);
-            call.signal?.addEventListener('abort', () => reject(new AiError('cancelled')));
-          }),
-      );
-      return reply;
+      const reply = { write: (_more: string) => {}, end: () => {}, fail: (_how: AiFailure) => {} };
+      const started = new Promise<void>((start) => {
+        script.push(
+          (call) =>
+            new Promise((resolve, reject) => {
+              let text = '';
+              reply.write = (more) => call.onText((text += more));
+              reply.end = () => resolve(text);
+              reply.fail = (how) => reject(new AiError(how));
+              call.signal?.addEventListener('abort', () => reply.fail('cancelled'));
+              start();
+            }),
+        );
+      });
+      return Object.assign(reply, { started });
     },
   };
 }
