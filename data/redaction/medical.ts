@@ -61,7 +61,8 @@ export const MEDICAL_ENDINGS = `mab nib pril sartan olol dipine dipin dipino sta
   emia émie ämie uria urie pathy pathie patía ectomy tomie tomía tomy scopy scopie skopie scopia
   graphy graphie grafie grafía plasty plastie plastia plasia plasie algia algie penia pénie logy logie
   logía therapie terapia cyte cytes zyten citos globin globina globulin coccus bacter bacterium
-  bacillus karzinom carcinoma nom noma`;
+  bacillus karzinom carcinoma nom noma डिपिन डिपाइन सार्टन स्टेटिन स्टैटिन ाज़ोल माइसिन सिलिन फॉर्मिन प्रिल ोलोल ग्लिप्टिन
+  ॉक्सिन ाइटिस ग्राफ़ी स्कोपी`;
 
 export const MEDICINES = `abilify actos adalat adderall adiro advair advil aldactone aleve allegra
   almax amaryl ambien anoro arava arcoxia aricept armour aspégic aspirin aspirina atarax ativan
@@ -95,7 +96,7 @@ export const MEDICAL_WORDS: Vocabulary = {
     aureus herpes zoster lupus angina aura aorta vena cava colon retina cornea tibia fibula ulna
     patella mamma fascia vertigo tinnitus rosacea alopecia apnea edema eczema asthma asma malaria
     dengue rubella diabetes mellitus ferritin albumin bilirubin cortisol biotin lipase amylase urea
-    serum plasma zinc selen max min oral nasal renal vital lateral distal basal`,
+    serum plasma zinc selen magnesium calcium max min oral nasal renal vital lateral distal basal`,
   en: 'blood heart liver kidney sleep pain fever cough rash sugar iron pulse stroke cancer normal',
   de: 'fieber husten schnupfen zucker eisen puls leber niere lunge magen bauch rücken blut befund krebs becken mio',
   es: 'dolor fiebre tos sangre orina hierro mama alta',

@@ -95,7 +95,7 @@ export const PERSON_CUES: Vocabulary = {
 /** What people do and things don't, and the honorifics and degrees that follow a name. */
 export const AFTER_A_PERSON: Vocabulary = {
   en: `said says told tells thinks thought asked asks wants suggested prescribed ordered called
-    phoned texted emailed wrote noticed mentioned recommended referred lives takes saw_me was_born
+    phoned texted emailed wrote noticed mentioned recommended referred lives takes saw_me was_born is_from died
     dob md rn np phd mbbs frcp jr`,
   fr: `dit a_dit m'a_dit me_dit pense trouve veut m'a_prescrit a_prescrit m'a_conseillé habite prend
     a_de_la né_le née_le`,

@@ -36,7 +36,7 @@ export const DOUBTFUL_STREET_BEFORE_NAME: Vocabulary = {
 /** The ends of street names that are written as one word: "Hauptstraße". */
 export const STREET_ENDINGS: Vocabulary = {
   de: 'straße str gasse allee weg platz damm ufer ring steig pfad graben chaussee promenade',
-  any: 'straat laan gracht plein vej gade gatan vägen veien vegen gata katu tie kuja braut',
+  any: 'straat laan gracht vej gatan vägen veien vegen katu',
 };
 
 /** With a number, each is part of an address on its own. */

@@ -8,7 +8,7 @@ const LEAST_NAMES_WITH_A_CHARACTER = 3;
 const COMMON_FOREIGN_CHARACTERS = 300;
 const COMMON_GIVEN_CHARACTERS = 900;
 /** A character is mainly a surname when this share of the entries that it starts are people. */
-const MAINLY_A_SURNAME = 0.6;
+const MAINLY_A_SURNAME = 0.75;
 
 type Counts = Map<string, number>;
 

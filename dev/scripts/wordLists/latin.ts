@@ -6,6 +6,7 @@ import { dictionary as es } from '@zxcvbn-ts/language-es-es';
 import { dictionary as fr } from '@zxcvbn-ts/language-fr';
 import nlp from 'compromise';
 import stopwords from 'stopwords-iso';
+import { MORE_GIVEN_NAMES } from '@/data/redaction/givenNames';
 import { INDIAN_GIVEN_NAMES, INDIAN_SURNAMES } from '@/data/redaction/indianNames';
 import { termsOf } from '@/domain/redaction/text/patterns';
 import { foldTerm } from '@/domain/redaction/text/fold';
@@ -19,9 +20,11 @@ const HOME_LOCALES = (['en', 'en_IN', 'fr', 'de', 'de_AT', 'es', 'es_MX'] as con
   (code) => allLocales[code],
 );
 const FAMILIAR_SURNAMES = 2500;
+const COMMONEST_SURNAMES = 300;
 const US_SURNAMES = 50_000;
 const WIKIPEDIA_WORDS = 40_000;
 const SHORTEST_SOUND = 5;
+const FREQUENT_RANK = 3000;
 const INFLECTED_FORM_RANK = 12_000;
 const FUNCTION_WORD_RANK = 600;
 /** The rank given to a word that a language's subtitles lack. */
@@ -54,7 +57,7 @@ function fromCompromise(tag: RegExp): string[] {
 
 // The French package has its given names and surnames under each other's keys.
 const familiarGiven = keysOf([
-  ...termsOf(INDIAN_GIVEN_NAMES),
+  ...termsOf(INDIAN_GIVEN_NAMES, MORE_GIVEN_NAMES),
   ...[en.firstnames, de.firstnames, es.firstnames, fr.lastnames].flat(),
   ...fromFaker(HOME_LOCALES, (locale) => locale.person?.first_name),
   ...fromCompromise(/MaleName|FemaleName|FirstName/),
@@ -83,11 +86,23 @@ function isOwnWord(key: string, code: Code): boolean {
   return rankOf(key, code) * OWN_WORD_RATIO < Math.max(...elsewhere);
 }
 
-/** English words from lists that hold no names at all. */
+const isSaidEverywhere = (key: string): boolean => CODES.every((code) => rankOf(key, code) < FREQUENT_RANK);
+
+/** English words from lists that mark or leave out names. Many are words in other languages too. */
 const dictionaryWords = keysOf([
-  ...common.diceware,
+  ...common.diceware.filter((word) => !(familiarGiven.has(word) && isSaidEverywhere(word))),
   ...fromCompromise(/^(Singular|Plural|Uncountable|Adjective|Adverb|Infinitive|\w+Tense|Gerund)$/),
 ]);
+
+const commonestSurnames = keysOf(
+  [en.lastnames, de.lastnames, es.lastnames].flatMap((all) => all.slice(0, COMMONEST_SURNAMES)),
+);
+
+/** A lesser surname that only one language's subtitles have is there as a word. */
+function isLocalWord(key: string, code: Code): boolean {
+  if (familiarGiven.has(key) || commonestSurnames.has(key)) return false;
+  return CODES.every((other) => other === code || !ranks[other].has(key));
+}
 
 /** Other forms that a word would have, and a name would not: "rosas", "dolor", "clair". */
 const INFLECTIONS: Record<Code, (key: string) => string[]> = {
@@ -108,7 +123,7 @@ function isInflected(key: string, code: Code): boolean {
 /** Subtitles are full of names, which have to be sifted out. */
 function spokenWords(code: Code): string[] {
   const words = [...ranks[code].keys()].filter(
-    (key) => !isFamiliar(key) || isOwnWord(key, code) || isInflected(key, code),
+    (key) => !isFamiliar(key) || dictionaryWords.has(key) || isOwnWord(key, code) || isLocalWord(key, code) || isInflected(key, code),
   );
   return code === 'en' ? [...words, ...dictionaryWords] : words;
 }

@@ -32,6 +32,7 @@ function name(text: string, start: number, end: number, cost: number): Segment {
 }
 
 function givenCost(character: string): number {
+  if (chinese.NOT_IN_NAMES.includes(character)) return Infinity;
   return costsOf('givenCharacters').get(character) ?? RARE_GIVEN_CHARACTER_COST;
 }
 

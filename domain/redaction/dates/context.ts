@@ -1,8 +1,9 @@
 /** What the words around a date say of it. */
 import * as words from '@/data/redaction/dates';
+import type { Vocabulary } from '@/data/redaction/vocabulary';
 import { anyOf, followedBy, matchesOf, precededBy } from '../text/patterns';
 import type { Range } from '../types';
-import type { Direction } from './offset';
+import type { Hints } from './offset';
 
 const REACH = 60;
 const CLAUSE_BREAK = new RegExp(
@@ -22,18 +23,32 @@ export function isBirthDate(text: string, { start, end }: Range): boolean {
 }
 
 /** The nearest word with a tense decides, first before the date and then after it. */
-export function directionOf(text: string, { start, end }: Range): Direction {
-  const before =
-    text
-      .slice(Math.max(0, start - REACH), start)
-      .split(CLAUSE_BREAK)
-      .at(-1) ?? '';
-  const after =
-    text
-      .slice(end, end + REACH)
-      .split(CLAUSE_BREAK)[0]
-      ?.split(',')[0] ?? '';
+function pointsAhead(text: string, { start, end }: Range): boolean {
+  const before = text.slice(Math.max(0, start - REACH), start).split(CLAUSE_BREAK).at(-1) ?? '';
+  const [clause = ''] = text.slice(end, end + REACH).split(CLAUSE_BREAK);
+  const [after = ''] = clause.split(',');
   const tense = matchesOf(TENSE, before).at(-1) ?? matchesOf(TENSE, after)[0];
-  if (tense) return tense.groups.ahead ? 'ahead' : 'past';
-  return PLAN.test(before) || PLAN.test(after) ? 'ahead' : 'past';
+  return tense ? tense.groups.ahead !== undefined : PLAN.test(before) || PLAN.test(after);
+}
+
+/** Reads a phrase such as "last year" right beside a date. */
+function shiftReader(phrases: Record<number, Vocabulary>): (text: string, date: Range) => number | undefined {
+  const shifts = Object.entries(phrases).map(([shift, vocabulary]) => ({
+    shift: Number(shift),
+    standsBefore: precededBy(`${anyOf(vocabulary)}[^.,]{0,8}`),
+    standsAfter: followedBy(`[^.,]{0,6}${anyOf(vocabulary)}`),
+  }));
+  return (text, { start, end }) =>
+    shifts.find(({ standsBefore, standsAfter }) => standsBefore(text, start) || standsAfter(text, end))?.shift;
+}
+
+const yearShiftAt = shiftReader(words.OTHER_YEARS);
+const monthShiftAt = shiftReader(words.OTHER_MONTHS);
+
+export function hintsAround(text: string, date: Range): Hints {
+  return {
+    pointsAhead: pointsAhead(text, date),
+    yearShift: yearShiftAt(text, date),
+    monthShift: monthShiftAt(text, date),
+  };
 }

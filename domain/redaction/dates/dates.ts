@@ -3,7 +3,7 @@ import { NUMBER_START } from '../numbers/quantities';
 import type { Languages } from '../text/languages';
 import { anyOf, matchesOf, precededBy, spanOf, type Match } from '../text/patterns';
 import type { Span } from '../types';
-import { directionOf, isBirthDate } from './context';
+import { hintsAround, isBirthDate } from './context';
 import { CHINESE_FORMS } from './chineseForms';
 import { DAY } from './form';
 import { FULL_NUMERIC_FORMS, SHORT_NUMERIC_FORMS } from './numericForms';
@@ -64,7 +64,7 @@ export function findDates(text: string, languages: Languages, today: IsoDate): S
     // Its offset would give a birth date away.
     if (isBirthDate(text, date)) return spanOf('birthDate', date);
     const parts = partsOf(date, dayOrder);
-    const direction = date.groups.year ? 'past' : directionOf(text, date);
-    return { ...spanOf('date', date), offset: parts && offsetOf(parts, today, direction) };
+    const hints = date.groups.year ? {} : hintsAround(text, date);
+    return { ...spanOf('date', date), offset: parts && offsetOf(parts, today, hints) };
   });
 }

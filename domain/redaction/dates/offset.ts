@@ -2,7 +2,14 @@ import { dateFromParts, daysBetween, type IsoDate } from '@/domain/calendar';
 import type { Offset } from '../types';
 import type { DateParts } from './parts';
 
-export type Direction = 'past' | 'ahead';
+/** What a sentence says of a date that lacks its year or month. */
+export interface Hints {
+  pointsAhead?: boolean;
+  /** -1 for "last year". */
+  yearShift?: number;
+  /** 1 for "next month". */
+  monthShift?: number;
+}
 
 /** A two-digit year further ahead than this belongs to the century before. */
 const YEARS_AHEAD = 10;
@@ -18,7 +25,7 @@ function fullYear(year: number, thisYear: number): number {
 export function offsetOf(
   { day, month, year }: DateParts,
   today: IsoDate,
-  direction: Direction,
+  { pointsAhead, yearShift, monthShift }: Hints,
 ): Offset | undefined {
   const thisYear = Number(today.slice(0, 4));
   const thisMonth = thisYear * 12 + Number(today.slice(5, 7)) - 1;
@@ -34,7 +41,12 @@ export function offsetOf(
     return offsetIn(fullYear(year, thisYear) * 12 + month - 1);
   }
 
-  const step = direction === 'ahead' ? 1 : -1;
+  if (month !== undefined && yearShift !== undefined) {
+    return offsetIn((thisYear + yearShift) * 12 + month - 1);
+  }
+  if (month === undefined && monthShift !== undefined) return offsetIn(thisMonth + monthShift);
+
+  const step = pointsAhead ? 1 : -1;
   for (let distance = 0; distance <= MONTHS_TO_SEARCH; distance += 1) {
     const months = thisMonth + distance * step;
     if (month !== undefined && months % 12 !== month - 1) continue;

@@ -1,5 +1,5 @@
 /** Names in Latin letters that the words before them announce. */
-import { wordAfter, wordBefore, type Passage, type Word } from '../text/passage';
+import { isCapitalised, wordAfter, wordBefore, type Passage, type Word } from '../text/passage';
 import {
   DOUBTFUL_TITLES,
   fillsNameField,
@@ -33,6 +33,7 @@ function standsBesideTitle({ previous, gap }: Word): boolean {
 function opensName(word: Word): boolean {
   const next = wordAfter(word);
   if (isInitial(word)) return word.key !== 'i' || !next;
+  if (word.next?.gap === '-' && isCapitalised(word) && looksLikeName(word.next)) return true;
   if (isParticle(word) && next && (isParticle(next) || looksLikeName(next))) return true;
   return looksLikeName(word);
 }
@@ -100,7 +101,7 @@ export function isHintedName(passage: Passage, word: Word): boolean {
   const { isGiven, isEveryday } = word.entry;
   if (word.shape === 'capital') {
     const isUnusual =
-      capitalsTell(passage) || word.gap === ' ' ? !isEveryday : meansNothingElse(word);
+      capitalsTell(passage) || word.gap !== ', ' ? !isEveryday : meansNothingElse(word);
     return couldBeName(word) && (isGiven || isUnusual);
   }
   if (isGiven && meansNothingElse(word)) return word.key.length > 2;

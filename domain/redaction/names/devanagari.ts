@@ -40,7 +40,8 @@ function isAnnounced(word: Word): boolean {
 function isNameAlone(passage: Passage, word: Word): boolean {
   if (meansNothingElse(word) && (word.entry.isListed || NAME_ENDING.test(word.key))) return true;
   if (actsLikeAPerson(passage, word)) return true;
-  return PERSON_CUES.endingAt(wordBefore(word)) !== undefined && isSubject(passage, word);
+  const isExpected = PERSON_CUES.endingAt(wordBefore(word)) !== undefined || (word.entry.isGiven && wordAfter(word)?.key === 'को');
+  return isExpected && isSubject(passage, word);
 }
 
 function opensPair(passage: Passage, word: Word, next: Word): boolean {

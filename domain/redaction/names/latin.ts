@@ -34,7 +34,7 @@ function isJoined({ previous, gap }: Word): boolean {
 
 function continuesInLowerCase(name: Name, word: Word): boolean {
   const { isListed, isSurname, isFunction, isReserved } = word.entry;
-  if (meansNothingElse(word) && isListed) return true;
+  if (meansNothingElse(word) && (isSurname || (isListed && name.first.shape === 'lower'))) return true;
   if (name.first.shape !== 'lower' || !lacksSurname(name) || isFunction || isReserved) return false;
   const endsPhrase = wordAfter(word)?.entry.isFunction ?? true;
   if (meansNothingElse(word)) return endsPhrase && word.key.length >= SHORTEST_UNLISTED_SURNAME;

@@ -60,9 +60,11 @@ export function namesACondition({ text }: Passage, word: Word): boolean {
   return hasConditionAfter(text, word.end) || hasConditionBefore(text, word.start);
 }
 
-/** As in "taking Yasmin" and "Camila 0.35 mg". */
+/** As in "taking Yasmin", "Camila 0.35 mg" and, for its maker, "Metformin Lich". */
 export function namesAMedicine({ text }: Passage, word: Word): boolean {
   if (hasDoseAt(text, word.end)) return true;
+  const previous = wordBefore(word);
+  if (previous?.shape === 'capital' && previous.entry.isMedical && !previous.entry.isListed) return true;
   const isTakenSomewhere = word.entry.isGiven && word.next?.key === 'to';
-  return !isTakenSomewhere && BEFORE_A_MEDICINE.endingAt(wordBefore(word)) !== undefined;
+  return !isTakenSomewhere && BEFORE_A_MEDICINE.endingAt(previous) !== undefined;
 }

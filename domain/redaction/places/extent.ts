@@ -67,7 +67,9 @@ export function firstOfAddress(passage: Passage, from: Word): Word {
   for (let count = 0; word.previous && count < MOST_WORDS_BEFORE; count += 1) {
     const { previous } = word;
     const isNumber = isAddressNumber(passage, previous);
-    if (!isAttached(word) || (/[\n,]/.test(word.gap) && !isNumber)) break;
+    // Spanish puts a comma before the house number.
+    const isHouseNumber = word.gap === ', ' && word.shape === 'number' && word.key.length <= 3;
+    if (!isAttached(word) || (/[\n,]/.test(word.gap) && !isNumber && !isHouseNumber)) break;
     if (isNumber || isNamePart(previous)) first = previous;
     else if (!isConnector(previous)) break;
     word = previous;

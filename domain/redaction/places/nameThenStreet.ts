@@ -12,11 +12,12 @@ const STREETS = new Set(termsOf(places.STREET_AFTER_NAME));
 const DOUBTFUL_STREETS = new Set(termsOf(places.DOUBTFUL_STREET_AFTER_NAME));
 const hasStreetEnding = precededBy(`[a-z]{2}[a-z-]${oneOf(termsOf(places.STREET_ENDINGS))}`);
 const SURE_ENDING = /(?:strasse|gasse|allee|str)$/;
+const COMPASS_POINT = /^[nsew]$/;
 const ORDINAL = /^\d+(?:st|nd|rd|th)$/;
 
 /** Before a word such as "walk" or "park", a name has to look more like one. */
 function fitsName(word: Word, street: Word): boolean {
-  if (ORDINAL.test(word.key)) return true;
+  if (ORDINAL.test(word.key) || COMPASS_POINT.test(word.key)) return true;
   if (STREETS.has(street.key))
     return isCapitalised(word) || (word.key.length > 2 && word.key !== 'the');
   if (isCapitalised(street)) return isCapitalised(word) && !word.entry.isFunction;

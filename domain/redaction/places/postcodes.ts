@@ -1,5 +1,5 @@
 import { POSTCODE_LABELS, US_STATES } from '@/data/redaction/places';
-import { meansNothingElse } from '../names/likeness';
+import { couldBeName, looksLikeName } from '../names/likeness';
 import { hasUnitAt, isQuantity } from '../numbers/quantities';
 import { isCapitalised, type Passage, type Word } from '../text/passage';
 import { anyOf, matchesOf, oneOf } from '../text/patterns';
@@ -36,9 +36,8 @@ function isTownAfter(code: Word, town: Word): boolean {
   const isListed = TOWNS.startingAt(town) !== undefined;
   if (code.key.length === 4) return isListed && isCapitalised(town);
   if (code.key.length !== 5) return false;
-  return isCapitalised(town)
-    ? isListed || meansNothingElse(town)
-    : isListed && !code.key.endsWith('000');
+  if (isListed) return isCapitalised(town) || !code.key.endsWith('000');
+  return looksLikeName(town) || (couldBeName(town) && code.gap !== ' ' && town.gap === ' ');
 }
 
 /** "75013 Paris", "A-1010 Wien", "Pune 411001". */
@@ -47,6 +46,7 @@ export function postcodeWithTown(passage: Passage, code: Word): Stretch | undefi
   if (shape !== 'number' || !/^\d{4,6}$/.test(key) || isQuantity(passage.text, code))
     return undefined;
 
+  if (gap === '/') return undefined;
   const placeBefore = TOWNS.endingAt(previous) ?? COUNTRIES.endingAt(previous);
   if (placeBefore && !placeBefore.entry.isMedical && key.length > 4 && BESIDE_A_TOWN.test(gap)) {
     return [firstOfAddress(passage, placeBefore), code];

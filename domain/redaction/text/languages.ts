@@ -15,7 +15,7 @@ export const FUNCTION_WORDS: Record<SpacedLanguage, Set<string>> = {
   hi: new Set(termsOf(lists.hi, HINDI_FUNCTION_WORDS)),
 };
 
-const SPACED_LANGUAGES = Object.keys(FUNCTION_WORDS) as SpacedLanguage[];
+export const SPACED_LANGUAGES = Object.keys(FUNCTION_WORDS) as SpacedLanguage[];
 const WORD = new RegExp(`[${LETTERS}]{2,}`, 'g');
 /** A language counts when it has this share of the leading language's votes. */
 const LEAST_SHARE = 0.3;

@@ -1,9 +1,11 @@
 import type { Range } from '../types';
+import { devanagariEntry } from './hindiEntry';
 import type { Languages } from './languages';
-import { entryOf, type Entry } from './lexicon';
+import { latinEntry } from './latinEntry';
 import { matchesOf } from './patterns';
 import { remembering } from './remembering';
 import { isDevanagari } from './sound';
+import type { Entry } from './wordLists';
 
 /** `capital` is "Lee" and a lone "L". `upper` is "LEE". A `number` is any word with a digit. */
 type Shape = 'lower' | 'capital' | 'upper' | 'number' | 'devanagari';
@@ -30,7 +32,7 @@ export interface Passage {
 
 /** Latin, Greek and Cyrillic letters with digits, or Devanagari. */
 export const WORD = /[a-z\d\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u052f]+|[\u0900-\u0963]+/g;
-const SENTENCE_BREAK = /[.!?:;\n"“«¿¡*•·>]|\s-\s/;
+const SENTENCE_BREAK = /[.!?:;\n।"“«¿¡*•·>]|\s-\s/;
 
 function shapeOf(written: string, key: string): Shape {
   if (isDevanagari(key)) return 'devanagari';
@@ -41,7 +43,7 @@ function shapeOf(written: string, key: string): Shape {
 
 export function readPassage(cased: string, languages: Languages): Passage {
   const text = cased.toLowerCase();
-  const lookUp = remembering((key: string) => entryOf(key, languages));
+  const lookUp = remembering((key: string) => isDevanagari(key) ? devanagariEntry(key) : latinEntry(key, languages));
   const words: Word[] = [];
   for (const { start, end, value: key } of matchesOf(WORD, text)) {
     const previous = words.at(-1);

@@ -1,0 +1,46 @@
+/** The word lists as sets. A language's own are built when a text first needs them. */
+import { HINDI_WORDS } from '@/data/redaction/hindiWords';
+import spokenWords from '@/data/redaction/lists/spokenWords.json';
+import writtenWords from '@/data/redaction/lists/writtenWords.json';
+import { MEDICAL_ENDINGS, MEDICAL_WORDS, MEDICINES } from '@/data/redaction/medical';
+import { NAME_LABELS, NOT_NAMES, PERSON_CUES, TITLES } from '@/data/redaction/nameCues';
+import type { SpacedLanguage } from './languages';
+import { oneOf, precededBy, termsOf } from './patterns';
+import { remembering } from './remembering';
+
+/** What the lists say of a word. */
+export interface Entry {
+  /** As "the" or "with". */
+  isFunction: boolean;
+  /** A word of the text's languages. It may be a name as well. */
+  isOrdinary: boolean;
+  /** One of those that people say, and not only one that an encyclopaedia has. */
+  isEveryday: boolean;
+  isMedical: boolean;
+  /** A medicine, a title or the like, which is never part of a name. */
+  isReserved: boolean;
+  /** A well-known given name. */
+  isGiven: boolean;
+  /** A well-known surname. */
+  isSurname: boolean;
+  /** Either of those, or a rarer name that is no ordinary word. */
+  isListed: boolean;
+}
+
+export const setOf = (list: string): Set<string> => new Set(list.split(' '));
+
+export const NEVER_NAMES = new Set(termsOf(NOT_NAMES, TITLES, MEDICINES));
+export const MEDICAL = new Set(termsOf(MEDICAL_WORDS));
+export const hasMedicalEnding = precededBy(`..${oneOf(termsOf(MEDICAL_ENDINGS))}`);
+
+export const cuesIn = remembering(
+  (language: SpacedLanguage) => new Set(termsOf(NAME_LABELS[language] ?? '', PERSON_CUES[language] ?? '')),
+);
+
+export const spokenIn = remembering((language: SpacedLanguage) =>
+  language === 'hi' ? new Set(termsOf(HINDI_WORDS)) : setOf(spokenWords[language]),
+);
+
+export const writtenIn = remembering((language: SpacedLanguage) =>
+  language === 'hi' ? new Set() : setOf(writtenWords[language]),
+);
