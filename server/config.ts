@@ -3,7 +3,7 @@ export class ConfigError extends Error {}
 
 export interface RateLimits {
   uploadsPerHour: number;
-  requestsPerMinute: number;
+  readsPerMinute: number;
   /** How many proxies of the operator's own stand in front, each adding to X-Forwarded-For. */
   trustedProxies: number;
 }
@@ -18,7 +18,7 @@ export interface Config {
 
 export const DEFAULT_RATE_LIMITS: RateLimits = {
   uploadsPerHour: 120,
-  requestsPerMinute: 600,
+  readsPerMinute: 600,
   trustedProxies: 0,
 };
 
@@ -41,7 +41,7 @@ export function readConfig(env: Record<string, string | undefined>): Config {
     maxStorageBytes: wholeNumber('MAX_STORAGE_MB', 10_000) * 1_000_000,
     rateLimits: {
       uploadsPerHour: wholeNumber('UPLOADS_PER_HOUR', DEFAULT_RATE_LIMITS.uploadsPerHour),
-      requestsPerMinute: wholeNumber('REQUESTS_PER_MINUTE', DEFAULT_RATE_LIMITS.requestsPerMinute),
+      readsPerMinute: wholeNumber('READS_PER_MINUTE', DEFAULT_RATE_LIMITS.readsPerMinute),
       trustedProxies: wholeNumber('TRUSTED_PROXIES', DEFAULT_RATE_LIMITS.trustedProxies),
     },
   };

@@ -2,7 +2,7 @@ import { serveApp } from '@/test/linkApp';
 import { newOwner } from '@/test/linkServer';
 
 const serveOneOfEach = (trustedProxies = 0) =>
-  serveApp({ rateLimits: { uploadsPerHour: 1, requestsPerMinute: 1, trustedProxies } });
+  serveApp({ rateLimits: { uploadsPerHour: 1, readsPerMinute: 1, trustedProxies } });
 
 async function statusesFor(url: string, ...forwardedFor: string[]) {
   const statuses = [];

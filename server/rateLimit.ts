@@ -20,11 +20,11 @@ function subscriberOf(address: string): string {
 
 /** Revoking has an allowance of its own, so that no flood of reads or uploads can block it. */
 export function rateLimit(limits: RateLimits): MiddlewareHandler {
-  const perMinute = { points: limits.requestsPerMinute, duration: 60 };
-  const reads = new RateLimiterMemory(perMinute);
+  const perHour = { points: limits.uploadsPerHour, duration: 3600 };
+  const reads = new RateLimiterMemory({ points: limits.readsPerMinute, duration: 60 });
   const writes: Record<string, RateLimiterMemory> = {
-    PUT: new RateLimiterMemory({ points: limits.uploadsPerHour, duration: 3600 }),
-    DELETE: new RateLimiterMemory(perMinute),
+    PUT: new RateLimiterMemory(perHour),
+    DELETE: new RateLimiterMemory(perHour),
   };
 
   return async (c, next) => {

@@ -12,12 +12,14 @@ const PDF_JS = ['pdf.min.mjs', 'pdf.worker.min.mjs'].map((name) =>
   require.resolve(`pdfjs-dist/legacy/build/${name}`),
 );
 
+const ID_AND_KEY_LENGTH = 96;
+
 const VIEWER_HEADERS = {
   'Content-Security-Policy': [
     "default-src 'none'",
     "script-src 'self'",
     "style-src 'self'",
-    "img-src 'self'",
+    "img-src 'self' blob:",
     "connect-src 'self'",
     "base-uri 'none'",
     "form-action 'none'",
@@ -54,8 +56,8 @@ export function createViewerRoutes(): Hono {
   for (const file of [...ownFiles, ...PDF_JS]) serveFile(routes, file);
 
   // Some mail clients turn a link's # into %23.
-  routes.get('/:mangled{%23[0-9a-fA-F]{96}.*}', (c) =>
-    c.redirect(`./${c.req.param('mangled').slice(0, 97)}`),
+  routes.get(`/:fragment{%23[0-9a-fA-F]{${ID_AND_KEY_LENGTH}}.*}`, (c) =>
+    c.redirect(`./#${c.req.path.slice('/%23'.length).slice(0, ID_AND_KEY_LENGTH)}`),
   );
   return routes;
 }

@@ -55,7 +55,7 @@ export function startServer(settings: Record<string, string>): Promise<ServerPro
       HOST: '127.0.0.1',
       PORT: '0',
       UPLOADS_PER_HOUR: noLimit,
-      REQUESTS_PER_MINUTE: noLimit,
+      READS_PER_MINUTE: noLimit,
       ...settings,
     },
   });

@@ -50,7 +50,7 @@ describe('with no link', () => {
     await storeMedication(services);
     await openHandout();
     await press(PREVIEW);
-    expect(screen.getByText('Metformin · 500 mg · twice a day')).toBeOnTheScreen();
+    expect(screen.getByText('500 mg · twice a day')).toBeOnTheScreen();
   });
 
   test('offers to try again when printing fails', async () => {

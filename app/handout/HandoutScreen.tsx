@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { Disclaimer } from '@/components/Disclaimer';
 import { Screen } from '@/components/screen/Screen';
@@ -11,6 +11,7 @@ import { LANGUAGE_NAMES } from '@/domain/language';
 import { useClock } from '@/hooks/useClock';
 import { useDeleteRecord } from '@/hooks/useDeleteRecord';
 import { isOutOfSpace } from '@/services/files/isOutOfSpace';
+import { ChoicesDialog } from './ChoicesDialog';
 import { CreateLinkButton } from './CreateLinkButton';
 import { LinkCard } from './LinkCard';
 import { Preview } from './Preview';
@@ -36,6 +37,7 @@ export function HandoutScreen({ route }: StaticScreenProps<{ prepDocId: string }
   const { t } = useWording();
   const { handout, printing, printError, printAgain } = useHandout(prepDocId);
   const link = useClock((now) => (handout ? linkStateOf(handout, now) : 'none'));
+  const [choosing, setChoosing] = useState(false);
 
   const failure = printError && (
     <Notice
@@ -55,24 +57,27 @@ export function HandoutScreen({ route }: StaticScreenProps<{ prepDocId: string }
 
   const { paper, language } = handout.page;
   return (
-    <Screen
-      // A new link starts the screen again from the top, where its QR code is.
-      key={handout.linkUrl}
-      title={t('handout.title')}
-      subtitle={t('handout.subtitle', {
-        paper: t(`handout.papers.${paper}`),
-        language: LANGUAGE_NAMES[language],
-      })}
-      actions={<DeleteButton id={handout.id} />}
-      footer={link !== 'live' && <CreateLinkButton prepDocId={prepDocId} disabled={printing} />}
-    >
-      {failure}
-      {link === 'live' && <LinkCard handout={handout} />}
-      {link === 'revoked' && <Notice icon="lock-closed" text={t('handout.link.wasRevoked')} />}
-      {link === 'expired' && <Notice icon="time" text={t('handout.link.hasExpired')} />}
-      <Toolbar handout={handout} printing={printing} />
-      <Preview page={handout.page} uri={handout.previewUri} />
-      <Disclaimer />
-    </Screen>
+    <>
+      <Screen
+        // A new link starts the screen again from the top, where its QR code is.
+        key={handout.linkUrl}
+        title={t('handout.title')}
+        subtitle={t('handout.subtitle', {
+          paper: t(`handout.papers.${paper}`),
+          language: LANGUAGE_NAMES[language],
+        })}
+        actions={<DeleteButton id={handout.id} />}
+        footer={link !== 'live' && <CreateLinkButton prepDocId={prepDocId} disabled={printing} />}
+      >
+        {failure}
+        {link === 'live' && <LinkCard handout={handout} />}
+        {link === 'revoked' && <Notice icon="lock-closed" text={t('handout.link.wasRevoked')} />}
+        {link === 'expired' && <Notice icon="time" text={t('handout.link.hasExpired')} />}
+        <Toolbar handout={handout} printing={printing} onOptions={() => setChoosing(true)} />
+        <Preview page={handout.page} uri={handout.previewUri} />
+        <Disclaimer />
+      </Screen>
+      {choosing && <ChoicesDialog handout={handout} onClose={() => setChoosing(false)} />}
+    </>
   );
 }

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Divider } from '@/components/cards/Rows';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { sectionsOn, type Page, type Section } from '@/domain/handout/page';
-import { entryTexts, joinFacts } from '@/domain/handout/text';
+import { entryTexts, proseText, type EntryText } from '@/domain/handout/text';
 
 function SectionText({
   section,
   paragraphs,
 }: {
   section: Section<unknown>;
-  paragraphs: string[];
+  paragraphs: EntryText[];
 }): ReactNode {
   const { heading, note, more } = section;
   return (
@@ -20,10 +21,11 @@ function SectionText({
         {heading}
       </Text>
       {note !== '' && <Text variant="hint">{note}</Text>}
-      {paragraphs.map((paragraph, index) => (
-        <Text key={index} variant="row" selectable>
-          {paragraph}
-        </Text>
+      {paragraphs.map(({ title, body }, index) => (
+        <View key={index} accessible>
+          {title !== '' && <Text variant="rowTitle">{title}</Text>}
+          {body !== '' && <Text variant={title ? 'body' : 'row'}>{body}</Text>}
+        </View>
       ))}
       {more !== '' && <Text>{more}</Text>}
     </Stack>
@@ -32,12 +34,15 @@ function SectionText({
 
 /** Exactly what the PDF holds, as the app's own text. */
 export function PageText({ page }: { page: Page }): ReactNode {
-  const { reason, summary, ...lists } = entryTexts(page);
-  const paragraphs = { ...lists, reason: [reason.join('')], summary: [summary.join('')] };
+  const paragraphs = {
+    ...entryTexts(page),
+    reason: [proseText(page.reason.entries.join(''))],
+    summary: [proseText(page.summary.entries.join(''))],
+  };
   return (
     <Stack>
       {page.name !== '' && <Text variant="rowTitle">{page.name}</Text>}
-      <Text>{joinFacts(page.dates)}</Text>
+      <Text>{page.dates.join('\n')}</Text>
       {sectionsOn(page).map((name) => (
         <SectionText key={name} section={page[name]} paragraphs={paragraphs[name]} />
       ))}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { useToast } from '@/components/dialogs/Overlays';
@@ -7,19 +7,18 @@ import { useWording } from '@/components/wording';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { savePdf, sharePdf, type PrintedHandout } from '@/workflows/handout/printed';
-import { ChoicesDialog } from './ChoicesDialog';
 
 interface Props {
   handout: PrintedHandout;
   /** The page on show may be about to change. */
   printing: boolean;
+  onOptions: () => void;
 }
 
-export function Toolbar({ handout, printing }: Props): ReactNode {
+export function Toolbar({ handout, printing, onOptions }: Props): ReactNode {
   const { t } = useWording();
   const services = useServices();
   const toast = useToast();
-  const [choosing, setChoosing] = useState(false);
   const share = useAction(() => sharePdf(services, handout));
   const save = useAction(async () => {
     if (await savePdf(services, handout)) toast(t('handout.pdfSaved'));
@@ -31,7 +30,7 @@ export function Toolbar({ handout, printing }: Props): ReactNode {
         label={t('handout.choices.open')}
         icon="options"
         busy={printing}
-        onPress={() => setChoosing(true)}
+        onPress={onOptions}
       />
       <Inline style={styles.ways}>
         <Button
@@ -49,7 +48,6 @@ export function Toolbar({ handout, printing }: Props): ReactNode {
           onPress={share.run}
         />
       </Inline>
-      {choosing && <ChoicesDialog handout={handout} onClose={() => setChoosing(false)} />}
     </Inline>
   );
 }

@@ -24,8 +24,8 @@ function claimsOf(page: Page): Claim[] {
   const texts = entryTexts(page);
   const claims = (Object.keys(SHARES) as ShortenedName[]).flatMap((name) => {
     let linesSoFar = 0;
-    return texts[name].map((text, index) => {
-      const lines = Math.ceil(text.length / CHARACTERS_A_LINE);
+    return texts[name].map(({ title, body }, index) => {
+      const lines = Math.ceil((title + body).length / CHARACTERS_A_LINE);
       if (lines > MAX_USUAL_LINES) return { name, index, turn: Number.MAX_VALUE };
       linesSoFar += lines;
       return { name, index, turn: linesSoFar / SHARES[name] };
@@ -59,20 +59,20 @@ function shorten(page: Page, granted: Claim[], more: MoreWords): Page {
  * The most of a page that `printOneSheet` accepts, found by halving. Only a real print can tell,
  * since each phone has its own fonts and layout engine.
  */
-export async function fitOnOneSheet<Print>(
+export async function fitOnOneSheet(
   whole: Page,
   more: MoreWords,
-  printOneSheet: (page: Page) => Promise<Print | null>,
-): Promise<{ page: Page; print: Print }> {
+  printOneSheet: (page: Page) => Promise<Uint8Array | null>,
+): Promise<{ page: Page; pdf: Uint8Array }> {
   const claims = claimsOf(whole).slice(0, MAX_ENTRIES);
   let best = null;
   let [fewest, most] = [0, claims.length];
   // Most handouts fit whole, so that is tried first.
   for (let count = most; fewest <= most; count = Math.floor((fewest + most) / 2)) {
     const page = shorten(whole, claims.slice(0, count), more);
-    const print = await printOneSheet(page);
-    if (print) {
-      best = { page, print };
+    const pdf = await printOneSheet(page);
+    if (pdf) {
+      best = { page, pdf };
       fewest = count + 1;
     } else {
       most = count - 1;

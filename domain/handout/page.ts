@@ -1,3 +1,4 @@
+import type { IsoDate } from '../calendar';
 import type { Language } from '../language';
 import type { Paper } from '../settings';
 import { SECTIONS, type SectionName } from './types';
@@ -50,6 +51,7 @@ export interface Page {
   /** The language of the summary and the questions, which are not translated. */
   proseLanguage: Language;
   paper: Paper;
+  preparedOn: IsoDate;
   title: string;
   name: string;
   dates: string[];

@@ -36,7 +36,7 @@ export const handout = {
   link: {
     title: 'Secure link',
     create: 'Create Link',
-    promise: 'Encrypted on this phone. Anyone with the link can read it for 7 days.',
+    promise: 'Encrypted. Anyone with the link can read it for 7 days.',
     created: 'Link created',
     notCreated: 'No link was created',
     qrCode: 'QR code of the link',

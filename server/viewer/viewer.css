@@ -147,7 +147,7 @@ footer {
   box-shadow: 0 4px 16px var(--shadow);
 }
 
-canvas {
+#sheet img {
   display: block;
   width: 100%;
 }
@@ -192,7 +192,7 @@ canvas {
   body,
   main,
   #sheet,
-  canvas {
+  #sheet img {
     height: 100%;
     max-width: none;
     padding: 0;
@@ -201,7 +201,7 @@ canvas {
   }
 
   /* One sheet, also when the printer holds the other paper size. */
-  canvas {
+  #sheet img {
     object-fit: contain;
   }
 }

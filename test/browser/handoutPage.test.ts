@@ -53,7 +53,8 @@ describeWith('Chromium')('a handout printed by Chromium', () => {
 
   test('shows markup as text in every field', async () => {
     const { page, text } = await print(await storeOverfullVisit(services, 'en'), { name: MARKUP });
-    const fields = [page.name, ...Object.values(entryTexts(page)).flat()].join();
+    const entries = Object.values(entryTexts(page)).flat();
+    const fields = page.name + entries.map(({ title, body }) => title + body).join();
     expect(text.split(MARKUP)).toHaveLength(fields.split(MARKUP).length);
   });
 

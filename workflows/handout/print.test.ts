@@ -5,6 +5,7 @@ import { createOnboardedServices } from '@/test/fakes/services';
 import { printWith, storeMedication, storeOverfullVisit, storePrepDoc } from '@/test/handouts';
 import { storeLabs } from '@/test/labs';
 import { storeNote } from '@/test/notes';
+import { createLink } from './createLink';
 import { printHandout } from './print';
 import { loadPrinted } from './printed';
 
@@ -30,7 +31,10 @@ describe('lab results', () => {
   test('show their value, flag, range, date and direction', async () => {
     await storeLabs(services, { ...GLUCOSE, value: '97', on: '2026-06-02' });
     expect(entryTexts(await pageOf(await choose(GLUCOSE))).labs).toEqual([
-      'Glucose 105 mg/dL · ↑ High · Lab range 70–99 · Dec 14, 2026 · Up from 97 (Jun 2026)',
+      {
+        title: 'Glucose · 105 mg/dL',
+        body: '↑ High · Lab range 70–99 · Dec 14, 2026 · Up from 97 (Jun 2026)',
+      },
     ]);
   });
 
@@ -73,7 +77,7 @@ describe('medications', () => {
     await storeMedication(services, { name: 'Amoxicillin', stoppedOn: '2026-11-20' });
     await storeMedication(services, { startedOn: '2026-03-01' });
     expect(entryTexts(await pageOf()).medications).toEqual([
-      'Metformin · 500 mg · twice a day · from Mar 1, 2026',
+      { title: 'Metformin', body: '500 mg · twice a day · from Mar 1, 2026' },
     ]);
   });
 
@@ -171,6 +175,19 @@ describe('printing again', () => {
       name: 'Ada Okafor',
       medications: { entries: [{ name: 'Metformin' }] },
     });
+  });
+
+  test('moves on to a new day', async () => {
+    services.clock.set('2027-01-08T08:00:00Z');
+    await printHandout(services, doc.id);
+    expect(lastHtml()).toContain('Prepared on January 8, 2027');
+  });
+
+  test('stays on its own day while its link is live', async () => {
+    await createLink(services, doc.id);
+    services.clock.set('2027-01-08T08:00:00Z');
+    await printHandout(services, doc.id);
+    expect((await loadPrinted(services, doc.id)).pdfPath).toBe(first.pdfPath);
   });
 
   test('removes the version that it replaces', async () => {

@@ -9,7 +9,6 @@ import { BASELINE_WINDOW_DAYS } from '@/domain/reads/baseline';
 import type { Trend } from '@/domain/reads/trends';
 import type { Services } from '@/services/types';
 import { loadTrends } from '../reads/ninetyDayLook';
-import { today } from '../time';
 
 export interface LabWithPrevious {
   result: LabResult;
@@ -54,10 +53,10 @@ async function loadMedications(
 
 export async function loadRecords(
   services: Services,
+  date: IsoDate,
   doc: PrepDoc,
   sections: SectionName[],
 ): Promise<HandoutRecords> {
-  const date = today(services);
   const [from, to] = [addDays(date, -2 * BASELINE_WINDOW_DAYS), addDays(date, -1)];
   return {
     doc,

@@ -26,6 +26,7 @@ export function wordPage(
     language,
     proseLanguage: doc.language,
     paper,
+    preparedOn: date,
     title: t(`handout.page.titles.${doc.kind}`),
     name,
     dates: [
