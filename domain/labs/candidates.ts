@@ -2,18 +2,10 @@ import { sortCells, type SortedCells } from './cells';
 import { flagOf } from './flag';
 import { identify } from './identity';
 import { isNoResult, isPaperwork, isVitalSign, isVitalSignCode } from './notResults';
-import { inferNumberStyle } from './numbers';
-import { numbersIn, possibleReadings } from './readings';
+import { inferStyles, possibleReadings, type Styles } from './readings';
 import { LabFileError, MAX_RESULTS } from './refusal';
 import { tidy } from './text';
-import {
-  DOUBTS,
-  type Doubt,
-  type LabCandidate,
-  type LabReading,
-  type NumberStyle,
-  type PrintedRow,
-} from './types';
+import { DOUBTS, type Doubt, type LabCandidate, type LabReading, type PrintedRow } from './types';
 import { directionOfMark, isTextResult } from './value';
 
 /** Longer cells are prose, such as a pathologist's report. */
@@ -29,18 +21,20 @@ function isResult(row: PrintedRow): boolean {
   return !isVitalSign(row.name) && !isVitalSignCode(row.loinc);
 }
 
-function doubtReading(reading: LabReading, { row, value }: SortedCells): Doubt | null {
-  const { textValue, rangeText, rangeLow, rangeHigh } = reading;
-  if (textValue !== null) {
-    const startsLikeNumber = /^[<>=≤≥\s.,-]*\d/.test(textValue);
-    const isFinding = isTextResult(textValue) || COUNT_SPAN.test(textValue);
-    return startsLikeNumber && !isFinding ? 'unclearText' : null;
-  }
-  if (rangeLow === null && rangeHigh === null) {
-    return /\d/.test(rangeText ?? '') ? 'unreadableRange' : null;
-  }
-  const marked = directionOfMark(row.flag || value?.flag || '');
+/** Words are a result of their own, unless they stand where a number was meant. */
+function doubtText(text: string, biomarkerId: string | null): Doubt | null {
+  if (isTextResult(text) || COUNT_SPAN.test(text)) return null;
+  return biomarkerId !== null || /[\d#]/.test(text) ? 'unclearText' : null;
+}
+
+function doubtNumber(reading: LabReading, { row, value }: SortedCells): Doubt | null {
+  const { rangeText, rangeLow, rangeHigh } = reading;
+  if (rangeLow === null && rangeHigh === null && /\d/.test(rangeText ?? ''))
+    return 'unreadableRange';
   const flag = flagOf(reading);
+  // "1.5-" is a low result in a German report, and a negative number in some spreadsheets.
+  if (/\d-$/.test(row.value) && flag !== 'low') return 'unclearText';
+  const marked = directionOfMark(row.flag || value?.flag || '');
   return marked && flag && marked !== flag ? 'flagMismatch' : null;
 }
 
@@ -49,17 +43,16 @@ function doubtDate({ dates }: PrintedRow): Doubt | null {
   return dates.length > 1 ? 'ambiguousDate' : null;
 }
 
-function toCandidate(cells: SortedCells, documentStyle: NumberStyle | null): LabCandidate {
+function toCandidate(cells: SortedCells, styles: Styles): LabCandidate {
   const { row, name, unit } = cells;
-  const readings = possibleReadings(cells, documentStyle);
+  const readings = possibleReadings(cells, styles);
   const [reading] = readings;
   const { biomarkerId, specimen, unitDoubt } = identify({ ...row, name, unit });
-  const doubts = [
-    ...(row.doubts ?? []),
-    reading.value === null ? null : unitDoubt,
-    readings.length > 1 ? 'ambiguousNumber' : doubtReading(reading, cells),
-    doubtDate(row),
-  ];
+  const valueDoubts =
+    reading.textValue === null
+      ? [unitDoubt, readings.length > 1 ? 'ambiguousNumber' : doubtNumber(reading, cells)]
+      : [doubtText(reading.textValue, biomarkerId)];
+  const doubts = [...(row.doubts ?? []), ...valueDoubts, doubtDate(row)];
   return {
     name,
     biomarkerId,
@@ -67,7 +60,7 @@ function toCandidate(cells: SortedCells, documentStyle: NumberStyle | null): Lab
     ...reading,
     collectedOn: row.dates.length > 1 ? null : (row.dates[0] ?? null),
     dateChoices: row.dates.length > 1 ? [...row.dates] : [],
-    readingChoices: readings.length > 1 ? readings : [],
+    readingChoices: doubts.includes('ambiguousNumber') ? readings : [],
     doubts: DOUBTS.filter((doubt) => doubts.includes(doubt)),
     sourceLine: row.sourceLine ?? tidy([row.name, row.value, row.unit, cells.rangeText].join(' ')),
     page: row.page ?? null,
@@ -82,12 +75,14 @@ export function toCandidates(rows: readonly PrintedRow[]): LabCandidate[] {
   const results = rows.filter(isResult);
   if (results.length > MAX_RESULTS) throw new LabFileError('tooManyResults');
   const sorted = results.map(sortCells).filter(({ name }) => name !== '');
-  const style = inferNumberStyle(sorted.flatMap(numbersIn));
-  return sorted.map((cells) => toCandidate(cells, style));
+  const styles = inferStyles(sorted);
+  return sorted.map((cells) => toCandidate(cells, styles));
 }
 
 /** Reads what the user typed, in either number style. Null without a name or a value. */
 export function typedCandidate(row: PrintedRow): LabCandidate | null {
   const cells = sortCells(row);
-  return cells.name === '' || row.value.trim() === '' ? null : toCandidate(cells, null);
+  return cells.name === '' || row.value.trim() === ''
+    ? null
+    : toCandidate(cells, inferStyles([cells]));
 }

@@ -1,3 +1,4 @@
+import { memoise } from './memoise';
 import { parseNumber } from './numbers';
 import { splitRange, writeRange, type RangeParts } from './range';
 import { tidy } from './text';
@@ -29,14 +30,14 @@ function cellText(cell = ''): string {
 }
 
 /** "Glucose (mg/dL)" is a name and a unit. The unit is empty when the name holds none. */
-export function splitName(printed: string): { name: string; unit: string } {
+export const splitName = memoise((printed): { name: string; unit: string } => {
   const whole = tidy(printed).replace(FOOTNOTE_MARKS, '');
   for (const pattern of NAME_THEN_UNIT) {
     const [, name, unit] = pattern.exec(whole) ?? [];
     if (name && unit && UNMISTAKABLE_UNIT.test(unit) && isUnit(unit)) return { name, unit };
   }
   return { name: whole, unit: /^%|%$/.test(whole) ? '%' : '' };
-}
+});
 
 function mayBeEqual(inText: string | null, stated = ''): boolean {
   const { value } = parseNumber(stated, 'point') ?? {};
@@ -68,14 +69,14 @@ export function sortCells(row: PrintedRow): SortedCells {
   const rangeUnit = range?.unit ?? '';
 
   const ownUnit = cellText(row.unit) || value?.unit;
-  const named = ownUnit ? null : splitName(row.name);
-  const unit = (ownUnit || named?.unit || rangeUnit).replace(CALCULATED_NOTE, '');
+  const named = splitName(row.name);
+  const unit = (ownUnit || named.unit || rangeUnit).replace(CALCULATED_NOTE, '');
   // A range in another unit can't judge the value. Its text is kept, with that unit.
   const isForeign = isUnit(rangeUnit) && isUnit(unit) && !isSameUnit(rangeUnit, unit);
   const writtenRange = range ? `${writeRange(range)} ${isForeign ? rangeUnit : ''}`.trim() : '';
   return {
     row,
-    name: named?.name ?? tidy(row.name).replace(FOOTNOTE_MARKS, ''),
+    name: named.name,
     value,
     unit,
     range: isForeign ? null : range,

@@ -16,7 +16,7 @@ interface Identification extends Omit<LabIdentity, 'name'> {
 
 const PLAIN_NUMBER_NAME = anyWord([
   'ratio|index|score|inr|ph|gravity|rapport|indice|densite|quotient|cociente|relacion|densidad',
-  '[a-z\\d] ?/ ?[a-z]+|比|指数|酸碱度|अनुपात|सूचकांक',
+  '/|比|指数|酸碱度|अनुपात|सूचकांक',
 ]);
 
 function possibleBiomarkers(clues: Clues, specimen: Specimen | null): Biomarker[] {

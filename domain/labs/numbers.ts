@@ -13,7 +13,7 @@ const MARKED_DIGITS = String.raw`(?:\d+(?:[.,]\d+)*|[.,]\d+)(?:[eE][-+]\d{1,2})?
 export const NUMBER = `[-+−]?(?:${SPACED_THOUSANDS}|${MARKED_DIGITS})`;
 
 const UNGROUPED = /^\d*$/;
-const THOUSANDS = /^[1-9]\d{0,2}(?:[, '’]\d{3})+$/;
+const THOUSANDS = /^[1-9]\d{0,2}([, '’])\d{3}(?:\1\d{3})*$/;
 const LAKHS = /^[1-9]\d?(?:,\d{2})+,\d{3}$/;
 const PARTS = /^([-+]?)([\d, '’]*)(?:\.(\d+))?(?:e([-+]\d+))?$/i;
 

@@ -37,6 +37,8 @@ const INTERVAL = `(?:(>=?|≥) ?)?(${NUMBER}) ?(?:${REPEATED_UNIT})? ?(?:——|
 const LIMIT = `(?:(?<![a-z])|(?![a-z]))(${LEADING_COMPARATOR}) ?(${NUMBER})`;
 const LIMIT_IN_WORDS_AFTER = `(${NUMBER}) ?(${TRAILING_COMPARATOR})`;
 const BAND = new RegExp(`(?<!\\d)(?:${INTERVAL}|${LIMIT}|${LIMIT_IN_WORDS_AFTER})`, 'gi');
+/** Portals print a limit twice over: "above >60". */
+const WORD_BEFORE_SIGN = /above (?=[>≥])|below (?=[<≤])/i;
 
 const isNegative = (number: string): boolean => /^[-−]/.test(number);
 
@@ -97,7 +99,7 @@ function normalBands(bands: Band[]): Band[] {
 
 const referenceBand = memoise((printed): Band | null => {
   if (printed.length > MAX_RANGE_LENGTH) return null;
-  const bands = findBands(detachPowerOfTen(tidy(printed)));
+  const bands = findBands(detachPowerOfTen(tidy(printed)).replace(WORD_BEFORE_SIGN, ''));
   const [band, rival] = bands.length > 1 ? normalBands(bands) : bands.filter(standsAlone);
   return band && !rival && numbersOf(band.parts).every(isNumber) ? band : null;
 });

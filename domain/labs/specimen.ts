@@ -7,6 +7,8 @@ import { unitMeanings } from './units/recognise';
 export const URINE_WORDS = [
   '[a-z]*urin|urin(?:e|es|ary|alysis|aires?|ari[oa]s?|status|sediment|analyse|untersuchung)|ur',
   'harn(?:status|sediment|analyse)?|orina|ur[oi]analisis',
+  // "U-Albumin", "Uri-Glucosa", "Eiweiß i.U."
+  '(?<!\\S)(?:u(?:ri)?[-—](?=[a-z]{2})|i\\. ?u)',
   '(?<![糖钠利])尿(?![酸素])液?|小便|मूत्र|पेशाब|यूरिन',
 ];
 const SERUM_WORDS = ['serum|serique|serico|suero|plasma(?:tique)?|ser|血清|血浆|सीरम|प्लाज्मा'];

@@ -1,7 +1,7 @@
 const DEVANAGARI_ZERO = 0x966;
 const FULL_WIDTH_ZERO = 0xff10;
 const NOT_ASCII = /[^ -~]/;
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const INVISIBLE = /[\0\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 /** NFKC would turn 10⁹ into 109, so raised digits are kept from it, and so is the micro sign. */
 const NORMALISABLE = /[^ -~¹²³⁰-⁹µ]+/g;
 const ACCENTS = /[\u0300-\u036f\u093c]/g;

@@ -28,7 +28,7 @@ const FINDINGS = [
   '(?:not |none |non |no |un|in)?detect(?:ed|able|ee?|ad[oa]s?)|(?:nicht )?nach(?:weisbar|gewiesen)',
   '(?:absen|ausen|presen)(?:te?s?|ce|cia)|nil|none(?: seen)?|not seen|no se observan?|keine',
   '(?:ab|a)?normale?s?|unauffallig|equivocal|indeterminate|douteux|grenzwertig|(?:non-?)?immune',
-  'traces?|trazas|spur(?:en)?|rares?|few|occasional|moderate|many|vereinzelt|escas[oa]s?|no growth',
+  'traces?|trazas|spur(?:en)?|rares?|few|occasional|small|moderate|large|many|vereinzelt|escas[oa]s?|no growth',
   '(?:pale |light |dark )?yellow|straw|amber|jaune(?: clair)?|(?:hell)?gelb|amarillo(?: claro)?',
   'clear|(?:slightly )?(?:cloudy|hazy|turbid)|limpide|trouble|klar|trub|clar[oa]|turbi[oa]',
   '弱?[阴阳]性|未(?:见|检出|见异常)|正常|少量|微量|[淡浅深]?黄色|清[晰亮澈]|透明|[微浑混]浊',

@@ -14,7 +14,8 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/ by (?!.*(?:high sensitivity|cystatin|black)).*|platelet poor/g, ' '],
   // Serum, abbreviated: "S. Creatinine", "Kalium i.S.".
   [/^sr?[.-] ?(?=[a-z]{3})|\bi\. ?[sp]\b/g, ' '],
-  [/^u-(?=[a-z]{3})|\bi\. ?u\b/g, ' urine '],
+  // Spain's prefixes for serum, blood and plasma: "Srm-Glucosa".
+  [/^(?:srm|san|pla) ?[-—]/, ' '],
   [anyWord(URINE_WORDS, 'g'), ' urine '],
   // "H.D.L."
   [/\b([a-z])\.(?=[a-z]\b)/g, '$1'],

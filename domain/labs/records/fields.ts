@@ -24,13 +24,9 @@ export function dateCells(
   return guess ? { dates: [guess], doubts: ['guessedDate'] } : { dates: [] };
 }
 
-/**
- * A record's own numbers have a decimal point. A whole number says nothing of the style, which is
- * then inferred for a range given as text. UCUM writes "1" for no unit.
- */
+/** A record's own numbers have a decimal point, and UCUM writes "1" for no unit. */
 export function quantityCells(value: string, unit = ''): ValueCells {
-  const numberStyle = value.includes('.') ? 'point' : undefined;
-  return { value, unit: unit === '1' ? '' : unit, numberStyle };
+  return { value, unit: unit === '1' ? '' : unit, numberStyle: 'point' };
 }
 
 /** A bound keeps its unit, so that a range in another unit than the value's is noticed. */
@@ -42,9 +38,7 @@ const rangeAsText = ({ range, low, high }: RangeCells): string =>
   range || (low && high ? `${low} – ${high}` : `${low ? '≥' : '≤'}${low || high}`);
 
 /** The only range, or the only one coded as normal. Several others are kept as text alone. */
-export function rangeCells(
-  ranges: (RangeCells & { isNormal: boolean })[],
-): RangeCells & Pick<PrintedRow, 'numberStyle'> {
+export function rangeCells(ranges: (RangeCells & { isNormal: boolean })[]): RangeCells {
   const given = ranges.filter(({ range, low, high }) => range || low || high);
   const normal = given.filter(({ isNormal }) => isNormal);
   const [first, ...rivals] = normal.length > 0 ? normal : given;
@@ -52,9 +46,7 @@ export function rangeCells(
   const texts = new Set([first, ...rivals].map(rangeAsText));
   if (texts.size > 1) return { range: [...texts].join('; ') };
   const { range, low, high } = first;
-  return `${low}${high}`.includes('.')
-    ? { range, low, high, numberStyle: 'point' }
-    : { range, low, high };
+  return { range, low, high };
 }
 
 /** The first of the texts that names a specimen. */

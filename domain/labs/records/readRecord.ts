@@ -21,7 +21,7 @@ function readRows(text: string): PrintedRow[] {
   if (isJson(text)) return readFhir(parseJson(text));
   if (/^\s*</.test(text)) return readCda(text);
   if (isHl7(text)) return readHl7(text);
-  if (text.includes(LOST_CHARACTER) || text.includes('\0')) throw new LabFileError('notUtf8');
+  if (text.includes(LOST_CHARACTER)) throw new LabFileError('notUtf8');
   return readCsv(text);
 }
 

@@ -1,6 +1,8 @@
 import { isKnownName } from '@/domain/labs/identity';
+import { isNoResult } from '@/domain/labs/notResults';
 import { looksLikeRange } from '@/domain/labs/range';
 import { LabFileError } from '@/domain/labs/refusal';
+import { fold, wholeText } from '@/domain/labs/text';
 import type { PrintedRow } from '@/domain/labs/types';
 import { isUnit } from '@/domain/labs/units/recognise';
 import { isTextResult, splitValue } from '@/domain/labs/value';
@@ -21,6 +23,10 @@ import {
 type TestCells = Omit<PrintedRow, 'value' | 'dates'>;
 
 const WITHDRAWN_STATUS = /^(?:entered.in.error|cancell?ed|deleted)$/i;
+const SUMMARY_LABEL = wholeText([
+  'totals?|sum|average|avg|mean|median|min(?:imum)?|max(?:imum)?|somme|moyenne|summe|gesamt',
+  'mittelwert|durchschnitt|suma|promedio|media|合计|总计|平均值?|कुल|औसत',
+]);
 
 /** Contents decide between headings such as "Name" and "Test", and find a column that has none. */
 function nameColumn(table: Table): Column {
@@ -109,7 +115,9 @@ function readRowPerDay(table: Table): PrintedRow[] {
   );
   const rowOf = (test: (cell: string) => boolean): string[] | undefined =>
     table.rows.slice(0, 2).find((cells) => {
-      const filled = tests.map((column) => cellAt(cells, column)).filter(Boolean);
+      const filled = tests
+        .map((column) => cellAt(cells, column))
+        .filter((cell) => !isNoResult(cell));
       return filled.filter(test).length > filled.length / 2;
     });
   const [unitRow, rangeRow] = [rowOf(isUnit), rowOf(looksLikeRange)];
@@ -124,7 +132,10 @@ function readRowPerDay(table: Table): PrintedRow[] {
     range: beside(test, 'range'),
   }));
 
-  const rows = table.rows.filter((cells) => cells !== unitRow && cells !== rangeRow);
+  const isSummary = (cells: string[]): boolean => SUMMARY_LABEL.test(fold(cells[0] ?? ''));
+  const rows = table.rows.filter(
+    (cells) => cells !== unitRow && cells !== rangeRow && !isSummary(cells),
+  );
   return datedRows({ ...table, rows }).flatMap(({ cells, date }) =>
     groups
       .filter(({ test }) => cellAt(cells, test) !== '')

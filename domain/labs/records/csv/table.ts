@@ -23,7 +23,9 @@ export interface Table {
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROWS = 40;
 const MAX_COLUMNS = 2000;
+const MAX_CELLS = 1_000_000;
 const PREVIEW_LENGTH = 100_000;
+const SAMPLED_ROWS = 200;
 
 /** A leading apostrophe is how a cell is kept as text in a spreadsheet. */
 const cleanCell = (cell: string): string => cell.trim().replace(/^'/, '');
@@ -87,7 +89,9 @@ export function readTable(file: string): Table {
   const repeatsHeader = (cells: string[]): boolean =>
     columns.every(({ index, heading }) => (cells[index] ?? '') === heading);
   const rows = data.slice(rowIndex + 1).filter((cells) => !repeatsHeader(cells));
-  if (rows.length > MAX_RESULTS) throw new LabFileError('tooManyResults');
+  const filledCells = rows.reduce((sum, cells) => sum + cells.filter(Boolean).length, 0);
+  if (rows.length > MAX_RESULTS || filledCells > MAX_CELLS)
+    throw new LabFileError('tooManyResults');
   return { layout, columns, rows, titles: data.slice(0, rowIndex).map((cells) => cells.join(' ')) };
 }
 
@@ -105,7 +109,7 @@ export function rankColumns(
   columns: Column[],
   test: (cell: string) => unknown,
 ): Column[] {
-  const sample = rows.slice(0, 200);
+  const sample = rows.slice(0, SAMPLED_ROWS);
   return columns
     .map((column) => ({
       column,

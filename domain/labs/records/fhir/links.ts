@@ -16,7 +16,8 @@ interface Found extends LinkedResource {
 }
 
 const MAX_DEPTH = 32;
-const WANTED_TYPES: unknown[] = ['Observation', 'DiagnosticReport', 'Specimen'];
+/** Loosely, so that a misspelled type fails the schema instead of being passed over. */
+const WANTED_TYPE = /^\W*(?:observation|diagnosticreport|specimen)\W*$/i;
 
 const isObject = (json: unknown): json is Record<string, unknown> =>
   typeof json === 'object' && json !== null;
@@ -30,7 +31,7 @@ function parseResource(json: unknown): Resource {
 /** Looks through bundles, lists and whatever else an app has wrapped its resources in. */
 function findResources(json: unknown, depth: number, fullUrl?: string): Found[] {
   if (!isObject(json) || depth > MAX_DEPTH) return [];
-  if (!WANTED_TYPES.includes(json.resourceType)) {
+  if (typeof json.resourceType !== 'string' || !WANTED_TYPE.test(json.resourceType)) {
     const url = typeof json.fullUrl === 'string' ? json.fullUrl : undefined;
     return Object.values(json).flatMap((child) => findResources(child, depth + 1, url));
   }

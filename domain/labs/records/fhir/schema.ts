@@ -46,7 +46,7 @@ const measurement = z.object({
 
 /** The fields that are read from an Observation, DiagnosticReport or Specimen, in R4 or DSTU2. */
 export const resourceSchema = measurement.extend({
-  resourceType: z.string(),
+  resourceType: z.enum(['Observation', 'DiagnosticReport', 'Specimen']),
   id: text,
   status: text,
   category: list(concept),
