@@ -5,7 +5,7 @@ import type { ShownJob } from '@/services/jobActivity/types';
 import type { Services } from '@/services/types';
 
 /** Neither call waits or throws, so the activity can't slow or break the job that it shows. */
-export interface Job {
+interface Job {
   report(stage: JobStage): void;
   /** Takes the activity away, unless the job got as far as `done`. Call it in a `finally`. */
   end(): void;
