@@ -8,6 +8,11 @@ import type { PasswordPrompt } from './usePasswordPrompt';
 export function PasswordForm({ lastWasWrong, answer }: PasswordPrompt): ReactNode {
   const { t } = useWording();
   const [password, setPassword] = useState('');
+
+  function submit(): void {
+    answer(password);
+    setPassword('');
+  }
   return (
     <>
       <Text variant="voice">{t('documents.password.line')}</Text>
@@ -16,7 +21,7 @@ export function PasswordForm({ lastWasWrong, answer }: PasswordPrompt): ReactNod
         error={lastWasWrong && password === '' ? t('documents.password.wrong') : undefined}
         value={password}
         onChangeText={setPassword}
-        onSubmitEditing={() => answer(password)}
+        onSubmitEditing={submit}
         secureTextEntry
         autoFocus
         autoCapitalize="none"
@@ -25,7 +30,7 @@ export function PasswordForm({ lastWasWrong, answer }: PasswordPrompt): ReactNod
       <PrimaryButton
         label={t('documents.password.open')}
         disabled={password === ''}
-        onPress={() => answer(password)}
+        onPress={submit}
       />
     </>
   );

@@ -65,7 +65,8 @@ export function sortCells(row: PrintedRow): SortedCells {
   const value = splitValue(row.value);
   const printedRange = cellText(row.range);
   const inText = splitRange(printedRange);
-  const range = statedRange(row, inText) ?? inText;
+  // Nadilo's export states every bound that it has, so its text is not read for more.
+  const range = statedRange(row, inText) ?? (row.biomarkerId === undefined ? inText : null);
   const rangeUnit = range?.unit ?? '';
 
   const ownUnit = cellText(row.unit) || value?.unit;

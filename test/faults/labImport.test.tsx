@@ -42,7 +42,7 @@ test('a picker that fails says so', async () => {
 test.each([
   ['empty', 'report.pdf', () => '', /is empty/],
   ['damaged', 'report.pdf', () => '%PDF-1.4 cut short', /damaged/],
-  ['unrelated', 'menu.pdf', () => pdfOf(['Soup of the day']), /No lab results/],
+  ['unrelated', 'menu.pdf', () => pdfOf(['Soup of the day']), /No lab results were found/],
   ['oversized', 'export.csv', () => new Uint8Array(MAX_FILE_BYTES + 1), /larger than 50 MB/],
   ['too long', 'report.pdf', () => pdfOf(Array(201).fill('')), /more than 200 pages/],
 ])('a file that is %s is refused with its cause', async (_kind, name, contents, cause) => {

@@ -17,19 +17,23 @@ function isFaint({ row, value }: Result): boolean {
   return cells.some(({ confidence }) => confidence < MIN_CONFIDENCE);
 }
 
-/** A value outside its range deserves a look when the laboratory did not mark it, or it is far out. */
-function isImplausible(reading: LabReading, isMarked: boolean): boolean {
+/** A value outside its range deserves a look when it lacks the usual mark, or is far out. */
+function isImplausible(reading: LabReading, lacksMark: boolean): boolean {
   const flag = flagOf(reading);
   const bound = flag === 'low' ? reading.rangeLow : reading.rangeHigh;
   if (flag === null || flag === 'in' || reading.value === null || bound === null) return false;
   const ratio = reading.value / bound;
-  return !isMarked || ratio > IMPLAUSIBLE_FACTOR || ratio < 1 / IMPLAUSIBLE_FACTOR;
+  return lacksMark || ratio > IMPLAUSIBLE_FACTOR || ratio < 1 / IMPLAUSIBLE_FACTOR;
+}
+
+/** Whether the laboratory put its own mark, such as "H", on the result. */
+export function isMarked({ row, value }: Result): boolean {
+  return Boolean(row.main.flag || splitValue(value.text)?.flag);
 }
 
 /** ML Kit gives no confidence, so the figures themselves are checked too. */
-export function looksMisread(result: Result, printed: PrintedRow): boolean {
+export function looksMisread(result: Result, printed: PrintedRow, usesMarks: boolean): boolean {
   if (result.value.kind === 'text' || isFaint(result)) return true;
   const reading = typedCandidate(printed);
-  const isMarked = Boolean(printed.flag || splitValue(printed.value)?.flag);
-  return reading !== null && isImplausible(reading, isMarked);
+  return reading !== null && isImplausible(reading, usesMarks && !isMarked(result));
 }

@@ -12,6 +12,8 @@ interface Surroundings {
   section?: string;
   dates: IsoDate[];
   isDateGuessed: boolean;
+  /** Whether the report marks any of its results as high or low. */
+  usesMarks: boolean;
 }
 
 /** Such as "01", for the laboratory that ran the test. */
@@ -31,7 +33,7 @@ function hasRivalValue({ row, value, unit }: Result): boolean {
 
 export function toPrintedRow(
   result: Result,
-  { page, section, dates, isDateGuessed }: Surroundings,
+  { page, section, dates, isDateGuessed, usesMarks }: Surroundings,
 ): PrintedRow {
   const { row, value, unit, range } = result;
   const { low, high, flag, specimen } = row.main;
@@ -54,7 +56,10 @@ export function toPrintedRow(
   };
   if (isDateGuessed) doubts.push('guessedDate');
   if (hasRivalValue(result)) doubts.push('unclearLayout');
-  if (row.name.includes(LOST_GLYPH) || (page.recognised && looksMisread(result, printed))) {
+  if (
+    row.name.includes(LOST_GLYPH) ||
+    (page.recognised && looksMisread(result, printed, usesMarks))
+  ) {
     doubts.push('unclearText');
   }
   return printed;

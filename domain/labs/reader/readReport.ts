@@ -7,6 +7,7 @@ import type { LabCandidate, PrintedRow } from '../types';
 import { collectionDates } from './collectionDates';
 import { toEntries } from './entries';
 import { keepLabResults } from './evidence';
+import { isMarked } from './misreads';
 import { entriesOf, nameRows } from './names';
 import { toPrintedRow } from './printedRow';
 import { repairPage } from './repair';
@@ -59,6 +60,7 @@ function toPrintedRows(found: Found[], pages: Page[], resultLines: Set<Line>): P
     ...lines.filter((line) => !valueLines.has(line)).map(lineText),
     ...found.flatMap(({ result }) => result.row.main.date?.text ?? []),
   ]);
+  const usesMarks = found.some(({ result, page }) => page.recognised && isMarked(result));
   const daysOf = memoise((text) => readDate(text, dayOrder));
 
   return found.flatMap(({ result, page }) => {
@@ -70,6 +72,7 @@ function toPrintedRows(found: Found[], pages: Page[], resultLines: Set<Line>): P
       section: sections.get(line),
       dates: date ? daysOf(date.text) : [],
       isDateGuessed: date !== undefined && date.role !== 'collected',
+      usesMarks,
     });
   });
 }

@@ -59,10 +59,12 @@ export function measurementCells(measurement: Measurement): Omit<PrintedRow, 'da
     high: boundCell(high?.value, unitOf(high)),
     isNormal: codesAndLabelsOf(type ?? meaning).some((label) => /^normal/i.test(label)),
   }));
+  const biomarkerId = codings.find(({ system }) => system === BIOMARKER_SYSTEM)?.code;
   return {
     name: labelsOf(measurement.code)[0] ?? codings[0]?.code ?? '',
     loinc: loincCodes.find(findByLoinc) ?? loincCodes[0],
-    biomarkerId: codings.find(({ system }) => system === BIOMARKER_SYSTEM)?.code,
+    biomarkerId,
+    numberStyle: biomarkerId === undefined ? undefined : 'point',
     ...valueCells(measurement),
     ...rangeCells(ranges),
   };
