@@ -59,11 +59,19 @@ interface PagedSource<Item> extends Source {
   load: (last: Item | null) => Promise<Item[]>;
 }
 
-/** Like `useStored`, for a list that grows without end. Pass `loadMore` to `onEndReached`. */
-export function useStoredPages<Item>({ key, tables, pageSize, load }: PagedSource<Item>): {
+export interface Pages<Item> {
   items: Item[] | undefined;
+  hasMore: boolean;
   loadMore: () => void;
-} {
+}
+
+/** Like `useStored`, for a list that grows without end. Pass `loadMore` to `onEndReached`. */
+export function useStoredPages<Item>({
+  key,
+  tables,
+  pageSize,
+  load,
+}: PagedSource<Item>): Pages<Item> {
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
     queryFn: ({ pageParam }) => load(pageParam.last),
@@ -75,6 +83,7 @@ export function useStoredPages<Item>({ key, tables, pageSize, load }: PagedSourc
   });
   return {
     items: data?.pages.flat(),
+    hasMore: hasNextPage,
     loadMore() {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/buttons/Touchable';
 import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useWording } from '@/components/wording';
-import type { Note } from '@/domain/journal/note';
+import { excerptOf, type Note } from '@/domain/journal/note';
 import { space } from '@/theme/layout';
 
 /** More than three lines hold. A screen reader would otherwise read the whole note in the list. */
@@ -18,7 +18,7 @@ export function NoteRow({ note }: { note: Note }): ReactNode {
   return (
     <Touchable onPress={() => navigation.navigate('Note', { note })} style={styles.row}>
       <Text variant="rowTitle">{format.date(note.date, 'long')}</Text>
-      <Text numberOfLines={3}>{note.text.slice(0, EXCERPT_LENGTH)}</Text>
+      <Text numberOfLines={3}>{excerptOf(note, EXCERPT_LENGTH)}</Text>
       {note.tags.length > 0 && (
         <Inline gap="xs">
           {note.tags.map((tag) => (

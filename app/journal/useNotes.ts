@@ -5,12 +5,12 @@ import { foldText } from '@/domain/journal/foldText';
 import type { Note } from '@/domain/journal/note';
 import { TAGS } from '@/domain/journal/tags';
 import { useServices } from '@/hooks/useServices';
-import { useStoredPages } from '@/hooks/useStored';
+import { useStoredPages, type Pages } from '@/hooks/useStored';
 
 const PAGE_SIZE = 30;
 
 /** Notes, newest first: all of them, or those whose words or tags match a search. */
-export function useNotes(query = ''): { items: Note[] | undefined; loadMore: () => void } {
+export function useNotes(query = ''): Pages<Note> {
   const { t } = useWording();
   const { db } = useServices();
   const words = foldText(query.trim());

@@ -13,7 +13,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactNo
   const { colors } = useTheme();
   const control = (
     <Switch
-      aria-label={row.title}
+      accessible
+      accessibilityLabel={row.title}
       value={value}
       disabled={disabled}
       trackColor={{ true: colors.accent, false: colors.border }}

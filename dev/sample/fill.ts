@@ -9,12 +9,13 @@ import { connectScenarioAi, fillAi } from './ai';
 import { fillHealth } from './health';
 import { fillJournal } from './journal';
 import { fillLabs, fillManyLabs } from './labs';
-import { fillVisit } from './visit';
+import { fillMedications, fillVisit } from './visit';
 
 async function addRecords(services: Services, tenYears: boolean): Promise<void> {
   await fillHealth(services);
   await (tenYears ? fillManyLabs(services) : fillLabs(services));
   await fillJournal(services);
+  await fillMedications(services);
   await fillVisit(services);
   await fillAi(services);
 }

@@ -51,7 +51,8 @@ export interface SummaryJob extends PrepareJob {
 
 export interface MedicationJob extends PrepareJob {
   kind: 'medication';
-  medications: { id: string; line: ConfirmedText }[];
+  /** Only `line` is sent. `asListed` shows whether the medication has been edited since. */
+  medications: { id: string; asListed: string; line: ConfirmedText }[];
 }
 
 /** An approved request and where its result goes. It is plain data, so it can wait in the queue. */

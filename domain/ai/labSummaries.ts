@@ -11,6 +11,10 @@ const MODERATELY_OUTSIDE = 0.5;
 
 export const isOutOfRange = (reading: LabReading): boolean => (flagOf(reading) ?? 'in') !== 'in';
 
+export function outOfRangeFirst(a: LabReading, b: LabReading): number {
+  return Number(isOutOfRange(b)) - Number(isOutOfRange(a));
+}
+
 function distanceOf(reading: LabReading): LabOutcome['distance'] {
   const { value, comparator, rangeLow, rangeHigh } = reading;
   const bound = flagOf(reading) === 'low' ? rangeLow : rangeHigh;

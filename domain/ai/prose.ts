@@ -28,3 +28,10 @@ export function blocksOf(reply: string): Block[] {
     .filter((line) => line !== '' && !FENCE_OR_RULE.test(line))
     .map(blockOf);
 }
+
+/** The words alone, for a text that is edited and printed. */
+export function plainText(reply: string): string {
+  return blocksOf(reply)
+    .map(({ pieces }) => pieces.join(''))
+    .join('\n');
+}

@@ -7,7 +7,7 @@ import type { Tag } from '../journal/tags';
 import { allNames, findBiomarker } from '../labs/catalogue';
 import { fold, wordsOf } from '../labs/text';
 import type { LabResult } from '../labs/types';
-import { isOutOfRange } from './labSummaries';
+import { isOutOfRange, outOfRangeFirst } from './labSummaries';
 import { anyPhrase } from './phrases';
 
 const MOST_LABS = 12;
@@ -54,10 +54,6 @@ export function relevantLabs<Result extends LabResult>(latest: Result[], topic: 
     ...(aboutAllLabs ? [...latest].sort(outOfRangeFirst) : []),
   ]);
   return [...chosen].slice(0, MOST_LABS);
-}
-
-export function outOfRangeFirst(a: LabResult, b: LabResult): number {
-  return Number(isOutOfRange(b)) - Number(isOutOfRange(a));
 }
 
 /** The past week's tags, and older ones only where the question speaks of them. */

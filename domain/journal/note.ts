@@ -19,3 +19,9 @@ export interface Note {
 export function correctedTags(derived: Tag[], corrections: TagCorrections): Tag[] {
   return TAGS.filter((tag) => corrections[tag] ?? derived.includes(tag));
 }
+
+/** The note's first characters, cut between them and never through an emoji. */
+export function excerptOf({ text }: Note, length: number): string {
+  const opening = [...text.slice(0, 2 * length)].slice(0, length).join('');
+  return opening === text ? text : `${opening.trimEnd()}…`;
+}

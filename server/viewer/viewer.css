@@ -188,20 +188,19 @@ footer {
     display: none;
   }
 
-  html,
-  body,
-  main,
-  #sheet,
-  #sheet img {
-    height: 100%;
-    max-width: none;
-    padding: 0;
+  body {
     background: white;
-    box-shadow: none;
   }
 
   /* One sheet, also when the printer holds the other paper size. */
+  #sheet {
+    position: fixed;
+    inset: 0;
+    box-shadow: none;
+  }
+
   #sheet img {
+    height: 100%;
     object-fit: contain;
   }
 }

@@ -4,6 +4,7 @@ import { addDays, eachDay, type IsoDate } from '@/domain/calendar';
 import { groupBy } from '@/domain/collections';
 import type { SectionName } from '@/domain/handout/types';
 import type { LabResult } from '@/domain/labs/types';
+import { isCurrent } from '@/domain/prepare/medications';
 import type { Medication, PrepDoc } from '@/domain/prepare/types';
 import { BASELINE_WINDOW_DAYS } from '@/domain/reads/baseline';
 import type { Trend } from '@/domain/reads/trends';
@@ -47,7 +48,7 @@ async function loadMedications(
   date: IsoDate,
 ): Promise<Medication[]> {
   return (await listMedications(db)).filter(
-    ({ id, stoppedOn }) => !stoppedOn || stoppedOn >= date || doc.inputIds.includes(id),
+    (medication) => isCurrent(medication, date) || doc.inputIds.includes(medication.id),
   );
 }
 

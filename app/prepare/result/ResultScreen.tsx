@@ -20,6 +20,7 @@ import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { describeWhen, KIND_ICONS } from '../kinds';
 import { EditResultDialog } from './EditResultDialog';
+import { InputCards } from './InputCards';
 
 function SummaryCard({ doc }: { doc: PrepDoc }): ReactNode {
   const { t } = useWording();
@@ -42,7 +43,7 @@ function SummaryCard({ doc }: { doc: PrepDoc }): ReactNode {
   );
 }
 
-function QuestionsCard({ questions }: { questions: string[] }): ReactNode {
+function QuestionsCard({ questions, aiGenerated }: PrepDoc): ReactNode {
   const { t } = useWording();
   return (
     <Card label={t('prepare.result.questions')} icon="help-circle">
@@ -57,6 +58,7 @@ function QuestionsCard({ questions }: { questions: string[] }): ReactNode {
           </Text>
         </View>
       ))}
+      {aiGenerated && questions.length > 0 && <AiTag />}
     </Card>
   );
 }
@@ -118,7 +120,8 @@ export function ResultScreen({ route }: StaticScreenProps<{ id: string }>): Reac
       }
     >
       <SummaryCard doc={doc} />
-      <QuestionsCard questions={doc.questions} />
+      <QuestionsCard {...doc} />
+      <InputCards doc={doc} />
       {editing && <EditResultDialog doc={doc} onClose={() => setEditing(false)} />}
     </Screen>
   );

@@ -44,10 +44,26 @@ test('each medication gets the explanation of its own line', async () => {
   for (const name of ['Zinc', 'Aspirin']) {
     await saveMedication(services.db, { id: name, name, dose: '', frequency: '' });
   }
-  const medications = ['Zinc', 'Aspirin'].map((name) => ({ id: name, line: name }));
+  const medications = ['Zinc', 'Aspirin'].map((name) => ({ id: name, asListed: name, line: name }));
   await runJob(services, { ...job, kind: 'medication', medications });
   expect(await listMedications(services.db)).toMatchObject([
     { name: 'Aspirin', explanation: 'Explanation 2.' },
     { name: 'Zinc', explanation: 'Explanation 1.' },
   ]);
+});
+
+test('a medication renamed after the preview does not get the old name’s explanation', async () => {
+  await saveMedication(services.db, { id: 'pill', name: 'Warfarin', dose: '', frequency: '' });
+  const medications = [{ id: 'pill', asListed: 'Zinc', line: 'Zinc' }];
+  await runJob(services, { ...job, kind: 'medication', medications });
+  expect(await listMedications(services.db)).toMatchObject([{ explanation: null }]);
+});
+
+test('Markdown in a reply is saved as plain words', async () => {
+  services.ai.replyWith({ summary: '**Kurz** gesagt.', questions: ['1. Warum?'] });
+  await runJob(services, visit);
+  expect(await findPrepDoc(services.db, 'doc')).toMatchObject({
+    output: 'Kurz gesagt.',
+    questions: ['Warum?'],
+  });
 });

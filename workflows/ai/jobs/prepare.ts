@@ -2,8 +2,10 @@ import { medicationsByIds, saveMedication } from '@/db/medications';
 import { savePrepDoc } from '@/db/prepDocs';
 import { summariesIn } from '@/domain/ai/context';
 import { inputIdsOf, recordsBehind, type MedicationJob, type SummaryJob } from '@/domain/ai/jobs';
+import { plainText } from '@/domain/ai/prose';
 import type { Writing } from '@/domain/ai/requests';
 import type { Language } from '@/domain/language';
+import { medicationText } from '@/domain/prepare/medications';
 import type { Services } from '@/services/types';
 import { timestamp } from '@/workflows/time';
 import { callAi, type Watcher } from '../door';
@@ -18,8 +20,8 @@ function saveResult(
     id: job.targetId,
     kind: job.kind,
     inputIds: recordsBehind(job),
-    output: summary,
-    questions,
+    output: plainText(summary),
+    questions: questions.map(plainText),
     language,
     aiGenerated: true,
     createdAt: timestamp(services),
@@ -55,7 +57,9 @@ export async function reviewMedications(
 
   const ids = medications.map(({ id }) => id);
   for (const medication of await medicationsByIds(services.db, ids)) {
-    const explanation = reply.explanations[ids.indexOf(medication.id)] ?? null;
+    const index = ids.indexOf(medication.id);
+    if (medicationText(medication) !== medications[index]?.asListed) continue;
+    const explanation = reply.explanations[index] ?? null;
     await saveMedication(services.db, { ...medication, explanation });
   }
   await saveResult(services, job, reply);
