@@ -4,7 +4,7 @@ import type { Settings } from '@/domain/settings';
 import type { Database } from './database';
 import { MIGRATIONS } from './migrations/steps';
 import { conversations, messages, readProse, sentLog } from './schema/ai';
-import { handouts } from './schema/handouts';
+import { handouts, pendingRevocations } from './schema/handouts';
 import { metricDaily, reads } from './schema/health';
 import { notes } from './schema/journal';
 import { labResults, sourceDocuments } from './schema/labs';
@@ -14,21 +14,25 @@ import { writeAll, writesFor, type Write } from './writes';
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-/** The other tables are refilled by a sync, or belong to one phone: the AI's state and its queue. */
+/**
+ * The other tables are refilled by a sync, or belong to one phone: the AI's state and its queue.
+ * Rows are read before those they belong to, so one saved during a backup is never an orphan in it.
+ */
 const TABLES = {
   settings,
   metricDaily,
-  reads,
   readProse,
-  sourceDocuments,
-  labResults,
-  notes,
-  medications,
-  prepDocs,
-  handouts,
-  conversations,
-  messages,
+  reads,
   sentLog,
+  messages,
+  conversations,
+  handouts,
+  pendingRevocations,
+  prepDocs,
+  medications,
+  notes,
+  labResults,
+  sourceDocuments,
 };
 
 export type TableName = keyof typeof TABLES;
@@ -43,7 +47,7 @@ const SETTINGS_OF_ONE_PHONE: unknown[] = [
   'appLock',
 ] satisfies (keyof Settings)[];
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 100;
 const rowid = sql<number>`rowid`;
 
 /** Hands over a table's rows a page at a time, in the order in which they were added. */

@@ -15,7 +15,8 @@ export interface DatabaseFile {
   open(key: string): Promise<void>;
   close(): Promise<void>;
   erase(): Promise<void>;
-  setAside(folder: string): Promise<void>;
+  /** Gives the way to undo it, which erases whatever database has been made since. */
+  setAside(folder: string): Promise<() => Promise<void>>;
   /** Tells which tables a committed write touched. Returns the way to stop listening. */
   onWrite(listener: WriteListener): () => void;
 }
@@ -90,9 +91,13 @@ export function createDatabase(driver: SqliteDriver): { db: Database; dbFile: Da
   }
 
   async function close(): Promise<void> {
-    await connection?.close();
+    // A connection whose closing fails is of no more use either.
+    const closing = connection;
     connection = null;
+    await closing?.close();
   }
+
+  const erase = (): Promise<void> => close().then(() => driver.remove());
 
   return {
     db: drizzle((sql, params, method) => runOne({ sql, params, method }), runBatch),
@@ -103,8 +108,11 @@ export function createDatabase(driver: SqliteDriver): { db: Database; dbFile: Da
           connection ??= await connect(driver, key);
         }),
       close: () => inTurn(close),
-      erase: () => inTurn(() => close().then(() => driver.remove())),
-      setAside: (folder) => inTurn(() => close().then(() => driver.setAside(folder))),
+      erase: () => inTurn(erase),
+      async setAside(folder) {
+        const moveBack = await inTurn(() => close().then(() => driver.setAside(folder)));
+        return () => inTurn(() => erase().then(moveBack));
+      },
       onWrite(listener) {
         listeners.add(listener);
         return () => listeners.delete(listener);

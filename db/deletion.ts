@@ -27,6 +27,10 @@ export interface Deletion {
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
+export async function listHandoutIds(db: Database): Promise<string[]> {
+  return idsOf(await db.select({ id: handouts.id }).from(handouts));
+}
+
 /** A document takes all of its results with it, and goes itself with the last of them. */
 async function findLabs(
   db: Database,

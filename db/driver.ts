@@ -13,8 +13,8 @@ export interface SqliteDriver {
   open(key: string): Promise<SqlConnection>;
   /** Deletes the closed file. */
   remove(): Promise<void>;
-  /** Moves the closed file into a folder of the data folder, making room for a new one. */
-  setAside(folder: string): Promise<void>;
+  /** Moves the closed file into a folder of the data folder. Gives the way to move it back. */
+  setAside(folder: string): Promise<() => Promise<void>>;
 }
 
 /** Runs `work` on the connection whole or not at all. */

@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { PrimaryButton } from '@/components/buttons/PrimaryButton';
 import { Dialog } from '@/components/dialogs/Dialog';
-import { useToast } from '@/components/dialogs/Overlays';
 import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/states/Notice';
 import { ProgressBar } from '@/components/states/ProgressBar';
@@ -24,11 +23,11 @@ interface Props {
 export function RestoreDialog({ restore = restoreBackup, onRestored, onClose }: Props): ReactNode {
   const { t } = useWording();
   const services = useServices();
-  const toast = useToast();
   const [file, setFile] = useState<PickedFile | null>(null);
   const [typedCode, setTypedCode] = useState('');
   const [refusal, setRefusal] = useState<BackupRefusal | null>(null);
   const [progress, setProgress] = useState(0);
+  const [restored, setRestored] = useState(false);
   const code = readRecoveryCode(typedCode);
   const fileRefusal = refusal === 'wrongCode' ? null : refusal;
 
@@ -52,20 +51,37 @@ export function RestoreDialog({ restore = restoreBackup, onRestored, onClose }: 
   });
 
   function finish(): void {
-    toast(t('data.restore.done'));
     onClose();
     onRestored?.();
+  }
+
+  function typeCode(text: string): void {
+    setTypedCode(text);
+    setRefusal(fileRefusal);
   }
 
   const start = useAction(async () => {
     if (!file) return;
     if (!code) return setRefusal('wrongCode');
     setRefusal(null);
+    setProgress(0);
     await restore(services, { path: file.path, code, onProgress: setProgress }).then(
-      finish,
+      () => setRestored(true),
       showRefusal,
     );
   });
+
+  if (restored) {
+    return (
+      <Dialog
+        title={t('data.restore.done')}
+        onClose={finish}
+        footer={<PrimaryButton label={t('common.done')} onPress={finish} />}
+      >
+        <Text variant="voice">{t('data.restore.doneLine')}</Text>
+      </Dialog>
+    );
+  }
 
   return (
     <Dialog
@@ -98,7 +114,7 @@ export function RestoreDialog({ restore = restoreBackup, onRestored, onClose }: 
         autoCapitalize="characters"
         autoCorrect={false}
         value={typedCode}
-        onChangeText={setTypedCode}
+        onChangeText={typeCode}
       />
       {start.busy && (
         <ProgressBar

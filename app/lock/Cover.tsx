@@ -5,11 +5,11 @@ import { Backdrop } from '@/components/screen/Backdrop';
 import { space } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
-/** Hides the whole screen behind the app's mark. */
+/** Hides the whole screen behind the app's mark. Gestures would pass through it without a colour. */
 export function Cover({ children }: { children?: ReactNode }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-modal style={styles.cover}>
+    <View aria-modal testID="cover" style={[styles.cover, { backgroundColor: colors.page }]}>
       <Backdrop />
       <Image
         source={require('@/assets/splash-light.png')}

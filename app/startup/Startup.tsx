@@ -41,11 +41,12 @@ export function Startup(): ReactNode {
     queryFn: () => withFonts(phoneDefaults(services)),
   });
 
-  const settings = stored.data ?? fallback.data;
+  const settings = failure ? fallback.data : stored.data;
   if (!settings) return null;
   return (
     <Presentation settings={settings}>
-      <Guard>
+      {/* The defaults have no app lock, so the stored settings get a guard of their own. */}
+      <Guard key={failure ? 'defaults' : 'stored'}>
         {failure ? (
           <StartFailureScreen failure={failure} />
         ) : (

@@ -33,6 +33,8 @@ export const data: Translation<typeof english> = {
     codeHint: 'Die 24 Buchstaben und Ziffern, die beim Sichern angezeigt wurden.',
     start: 'Wiederherstellen',
     done: 'Sicherung eingespielt',
+    doneLine:
+      'Ihre Einträge und Dokumente sind auf diesem Telefon. KI-Schlüssel und App-Sperre gehören nicht zur Sicherung. Richten Sie beides auf einem neuen Telefon wieder ein.',
     refusals: {
       notABackup: 'Das ist keine Nadilo-Sicherung. Suchen Sie eine Datei mit der Endung .nadilo.',
       wrongCode:

@@ -30,6 +30,8 @@ export const data = {
     codeHint: 'The 24 letters and digits that were shown when the backup was made.',
     start: 'Restore',
     done: 'Backup restored',
+    doneLine:
+      'Your records and documents are on this phone. A backup doesn’t hold your AI key or the app lock, so set those up again on a new phone.',
     refusals: {
       notABackup: 'This isn’t a Nadilo backup. Look for a file whose name ends in .nadilo.',
       wrongCode:

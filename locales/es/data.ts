@@ -33,6 +33,8 @@ export const data: Translation<typeof english> = {
     codeHint: 'Las 24 letras y cifras que se mostraron al crear la copia.',
     start: 'Restaurar',
     done: 'Copia restaurada',
+    doneLine:
+      'Tus registros y documentos están en este teléfono. La copia no incluye tu clave de IA ni el bloqueo de la app, así que vuelve a configurarlos en un teléfono nuevo.',
     refusals: {
       notABackup: 'No es una copia de Nadilo. Busca un archivo cuyo nombre termine en .nadilo.',
       wrongCode: 'Este código no abre esta copia. Revisa los 24 caracteres. No se cambió nada.',

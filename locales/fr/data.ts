@@ -33,6 +33,8 @@ export const data: Translation<typeof english> = {
     codeHint: 'Les 24 lettres et chiffres affichés lors de la sauvegarde.',
     start: 'Restaurer',
     done: 'Sauvegarde restaurée',
+    doneLine:
+      'Vos données et vos documents sont sur ce téléphone. Une sauvegarde ne contient ni votre clé d’IA ni le verrouillage de l’app. Sur un nouveau téléphone, configurez-les à nouveau.',
     refusals: {
       notABackup:
         'Ce n’est pas une sauvegarde Nadilo. Cherchez un fichier dont le nom se termine par .nadilo.',

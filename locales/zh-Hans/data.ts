@@ -29,6 +29,8 @@ export const data: TranslationWithoutSingulars<typeof english> = {
     codeHint: '创建备份时显示的 24 位字母和数字。',
     start: '恢复',
     done: '备份已恢复',
+    doneLine:
+      '你的记录和文档已在这部手机上。备份不含 AI 密钥和应用锁，如果这是新手机，请重新设置。',
     refusals: {
       notABackup: '这不是 Nadilo 备份。请选择以 .nadilo 结尾的文件。',
       wrongCode: '这个恢复码打不开此备份，请核对全部 24 位字符。数据未作任何更改。',

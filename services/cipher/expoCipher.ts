@@ -19,6 +19,10 @@ export const expoCipher: Cipher = {
   },
   async unseal(sealed, key, additionalData) {
     const data = AESSealedData.fromCombined(sealed);
-    return aesDecryptAsync(data, await AESEncryptionKey.import(key), { additionalData });
+    const plain = await aesDecryptAsync(data, await AESEncryptionKey.import(key), {
+      additionalData,
+    });
+    // Android hands back its whole output buffer, which Java allows to be longer than the text.
+    return plain.slice(0, sealed.length - data.ivSize - data.tagSize);
   },
 };

@@ -39,7 +39,11 @@ export function createExpoSqliteDriver(files: FileStore): SqliteDriver {
       for (const name of await ownFiles()) await files.remove(name);
     },
     async setAside(folder) {
-      for (const name of await ownFiles()) await files.moveInto(name, folder);
+      const names = await ownFiles();
+      for (const name of names) await files.moveInto(name, folder);
+      return async () => {
+        for (const name of names) await files.moveInto(`${folder}/${name}`, '');
+      };
     },
   };
 }

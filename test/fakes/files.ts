@@ -32,8 +32,9 @@ export function createMemoryFiles(name: string, contents = new Map<string, Uint8
     },
     remove: async (target) => pathsUnder(target).forEach((path) => contents.delete(path)),
     async moveInto(target, folder) {
+      const prefix = folder && `${folder}/`;
       for (const path of pathsUnder(target)) {
-        contents.set(`${folder}/${path.slice(target.lastIndexOf('/') + 1)}`, bytesAt(path));
+        contents.set(prefix + path.slice(target.lastIndexOf('/') + 1), bytesAt(path));
         contents.delete(path);
       }
     },

@@ -38,14 +38,21 @@ export function createMemoryDriver(file: Uint8Array | null = null) {
           }
         },
         async close() {
+          // Closing drops an open transaction. The savepoint gives the rollback one in any case.
+          database.run('SAVEPOINT closing; ROLLBACK');
           driver.file = database.export();
           database.close();
         },
       };
     },
     async setAside() {
+      const itsKey = fileKey;
       driver.filesSetAside.push(driver.file);
       await driver.remove();
+      return async () => {
+        driver.file = driver.filesSetAside.pop() ?? null;
+        fileKey = itsKey;
+      };
     },
     async remove() {
       driver.file = null;

@@ -2,18 +2,18 @@ import { concatBytes, utf8ToBytes } from '@noble/hashes/utils';
 import type { Row, TableName } from '@/db/backup';
 import { HEADER_BYTES, keyFrom, makeHeader, SALT_BYTES } from '@/domain/backup/header';
 import { BackupError } from '@/domain/backup/refusal';
-import { MAX_FILE_BYTES } from '@/domain/labs/refusal';
 import type { Services } from '@/services/types';
 
-/** What a backup holds, in order. The frame after a `file` entry is that file's bytes. */
+/** What a backup holds, in order. A `file` entry is followed by a frame for each of its pieces. */
 export type Entry =
   | { type: 'start'; schemaVersion: number }
   | { type: 'rows'; table: TableName; rows: Row[] }
-  | { type: 'file'; path: string }
+  | { type: 'file'; path: string; pieces: number }
   | { type: 'end' };
 
 const LENGTH_BYTES = 4;
-const MAX_FRAME_BYTES = 2 * MAX_FILE_BYTES;
+/** Far above any real frame. It keeps a damaged length from exhausting memory. */
+const MAX_FRAME_BYTES = 64 * 1024 * 1024;
 
 function bigEndian(value: number): Uint8Array {
   const bytes = new Uint8Array(LENGTH_BYTES);
@@ -21,7 +21,7 @@ function bigEndian(value: number): Uint8Array {
   return bytes;
 }
 
-interface ArchiveWriter {
+export interface ArchiveWriter {
   addEntry(entry: Entry): Promise<void>;
   addBytes(bytes: Uint8Array): Promise<void>;
 }

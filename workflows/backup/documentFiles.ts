@@ -1,4 +1,7 @@
-import type { FileStore } from '@/services/files/types';
+import { listHandoutIds } from '@/db/deletion';
+import { readSourceFolders } from '@/db/sourceDocuments';
+import type { Services } from '@/services/types';
+import { handoutFolder } from '../handout/files';
 
 /** Each holds a folder for each record, named by its id. */
 export const DOCUMENT_FOLDERS = ['sources', 'handouts'];
@@ -8,14 +11,12 @@ const DOCUMENT_PATH = new RegExp(`^(?:${DOCUMENT_FOLDERS.join('|')})/[\\w-]+/\\w
 /** A backup may put files in these folders and nowhere else. */
 export const isDocumentPath = (path: string): boolean => DOCUMENT_PATH.test(path);
 
-async function pathsInside(files: FileStore, folders: string[]): Promise<string[]> {
-  const listings = folders.map(async (folder) =>
+/** The files that belong to a record. Any other was left by a job that was cut off. */
+export async function listDocumentFiles({ db, files }: Services): Promise<string[]> {
+  const sourceFolders = await readSourceFolders(db);
+  const handoutFolders = (await listHandoutIds(db)).map(handoutFolder);
+  const listings = [...sourceFolders, ...handoutFolders].map(async (folder) =>
     (await files.list(folder)).map((name) => `${folder}/${name}`),
   );
-  return (await Promise.all(listings)).flat();
-}
-
-export async function listDocumentFiles(files: FileStore): Promise<string[]> {
-  const recordFolders = await pathsInside(files, DOCUMENT_FOLDERS);
-  return (await pathsInside(files, recordFolders)).filter(isDocumentPath);
+  return (await Promise.all(listings)).flat().filter(isDocumentPath);
 }

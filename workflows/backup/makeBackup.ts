@@ -1,9 +1,12 @@
 import { BACKED_UP_TABLES, forEachPage, listResultsInNoBackup, SCHEMA_VERSION } from '@/db/backup';
 import { CODE_LENGTH, makeRecoveryCode } from '@/domain/backup/recoveryCode';
 import type { Services } from '@/services/types';
-import { startArchive } from './archive';
+import { startArchive, type ArchiveWriter } from './archive';
 import { listDocumentFiles } from './documentFiles';
 import { outgoingPath } from './outgoing';
+
+/** Native code copies what it seals several times over, and Android gives it little memory. */
+const PIECE_BYTES = 1024 * 1024;
 
 /** Gets how much is done, from 0 to 1. */
 export type OnProgress = (share: number) => void;
@@ -25,25 +28,33 @@ export async function recoveryCode({ secrets, cipher }: Services): Promise<strin
   return code;
 }
 
+async function addFile({ files }: Services, archive: ArchiveWriter, path: string): Promise<void> {
+  const size = await files.size(path);
+  if (size === null) return;
+
+  const pieces = Math.ceil(size / PIECE_BYTES);
+  await archive.addEntry({ type: 'file', path, pieces });
+  for (let piece = 0; piece < pieces; piece += 1) {
+    await archive.addBytes(await files.readPart(path, piece * PIECE_BYTES, PIECE_BYTES));
+  }
+}
+
 async function writeArchive(
   services: Services,
   path: string,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const { db, files } = services;
+  const { db } = services;
   const archive = await startArchive(services, path, await recoveryCode(services));
   await archive.addEntry({ type: 'start', schemaVersion: SCHEMA_VERSION });
 
-  const documents = await listDocumentFiles(files);
+  const documents = await listDocumentFiles(services);
   const steps = [
     ...BACKED_UP_TABLES.map(
       (table) => () =>
         forEachPage(db, table, (rows) => archive.addEntry({ type: 'rows', table, rows })),
     ),
-    ...documents.map((document) => async () => {
-      await archive.addEntry({ type: 'file', path: document });
-      await archive.addBytes(await files.read(document));
-    }),
+    ...documents.map((document) => () => addFile(services, archive, document)),
   ];
   for (const [index, step] of steps.entries()) {
     await step();
@@ -52,7 +63,7 @@ async function writeArchive(
   await archive.addEntry({ type: 'end' });
 }
 
-/** Writes every record and document into one encrypted file, holding one document at a time. */
+/** Writes every record and document into one encrypted file, a small piece at a time. */
 export async function makeBackup(services: Services, onProgress?: OnProgress): Promise<Backup> {
   const path = outgoingPath(services, 'backup', 'nadilo');
   const newResultIds = await listResultsInNoBackup(services.db);

@@ -5,7 +5,7 @@ import { BackupError } from '@/domain/backup/refusal';
 import type { Services } from '@/services/types';
 import { openDatabase } from '../openDatabase';
 import { openArchive } from './archive';
-import { DOCUMENT_FOLDERS, isDocumentPath } from './documentFiles';
+import { DOCUMENT_FOLDERS, isDocumentPath, listDocumentFiles } from './documentFiles';
 import type { OnProgress } from './makeBackup';
 
 export interface RestoreRequest {
@@ -20,67 +20,91 @@ export async function checkBackupFile({ cache }: Services, path: string): Promis
   checkHeader(await cache.readPart(path, 0, HEADER_BYTES));
 }
 
-/** Reads a backup to its end, handing over each file. Returns the writes that add its records. */
+type OnPiece = (path: string, piece: number, bytes: Uint8Array) => Promise<void>;
+
+/** Reads a backup to its end, handing over its files. Returns the writes that add its records. */
 async function readBackup(
   services: Services,
   { path, code, onProgress }: RestoreRequest,
-  onFile?: (path: string, bytes: Uint8Array) => Promise<void>,
+  onPiece?: OnPiece,
 ): Promise<Write[]> {
   const archive = await openArchive(services, path, code);
   const writes: Write[] = [];
-  for (
-    let entry = await archive.nextEntry();
-    entry.type !== 'end';
-    entry = await archive.nextEntry()
-  ) {
+  let entry = await archive.nextEntry();
+  while (entry.type !== 'end') {
     if (entry.type === 'start') {
       if (entry.schemaVersion > SCHEMA_VERSION) throw new BackupError('newerFormat');
     } else if (entry.type === 'rows' && BACKED_UP_TABLES.includes(entry.table)) {
       writes.push(...mergeWrites(services.db, entry.table, entry.rows));
     } else if (entry.type === 'file' && isDocumentPath(entry.path)) {
-      const bytes = await archive.nextBytes();
-      await onFile?.(entry.path, bytes);
+      for (let piece = 0; piece < entry.pieces; piece += 1) {
+        const bytes = await archive.nextBytes();
+        await onPiece?.(entry.path, piece, bytes);
+      }
     } else {
       throw new BackupError('damaged');
     }
     onProgress?.(archive.shareRead());
+    entry = await archive.nextEntry();
   }
   return writes;
 }
 
-/** Adds what the phone lacks, whole or not at all. Files go first, and count once their rows are in. */
-export async function restoreBackup(services: Services, request: RestoreRequest): Promise<void> {
-  const { db, files, secrets } = services;
-  const hasOwnCode = (await secrets.get('recoveryCode')) !== null;
-  const added: string[] = [];
-  try {
-    const writes = await readBackup(services, request, async (path, bytes) => {
-      if ((await files.size(path)) !== null) return;
-      added.push(path);
-      await files.write(path, bytes);
-    });
-    // On a new phone, the code that the user has kept goes on opening their backups.
-    if (!hasOwnCode) await secrets.set('recoveryCode', request.code);
-    await writeAll(db, writes);
-  } catch (error) {
-    await Promise.allSettled(added.map((path) => files.remove(path)));
-    throw error;
-  }
+/** On a new phone, the code that the user has kept goes on opening their backups. */
+async function adoptCode({ secrets }: Services, code: string): Promise<void> {
+  if ((await secrets.get('recoveryCode')) === null) await secrets.set('recoveryCode', code);
 }
 
-/** Restores into a new database. The one that won't open is set aside with its documents, not erased. */
+/** Adds what the phone lacks, whole or not at all. Files go first, and count once their rows are in. */
+export async function restoreBackup(services: Services, request: RestoreRequest): Promise<void> {
+  const { db, files } = services;
+  const present = new Set(await listDocumentFiles(services));
+  const added = new Set<string>();
+  try {
+    const writes = await readBackup(services, request, async (path, piece, bytes) => {
+      if (present.has(path)) return;
+      added.add(path);
+      await (piece === 0 ? files.write(path, bytes) : files.append(path, bytes));
+    });
+    await writeAll(db, writes);
+  } catch (error) {
+    await Promise.allSettled([...added].map((path) => files.remove(path)));
+    throw error;
+  }
+  // The records are in. Without this code, the next backup shows a new one.
+  await adoptCode(services, request.code).catch(() => undefined);
+}
+
+/**
+ * Restores into a new database. The one that won't open is set aside with its documents, not
+ * erased, and is put back if the restore fails: what kept it shut may yet pass.
+ */
 export async function restoreInPlaceOfUnreadable(
   services: Services,
   request: RestoreRequest,
 ): Promise<void> {
   const { dbFile, files, secrets, cipher } = services;
   // Nothing moves unless the backup is sound and the keychain answers.
-  await readBackup(services, request);
-  await secrets.get('databaseKey');
+  await readBackup(services, { ...request, onProgress: undefined });
+  const hadKey = (await secrets.get('databaseKey')) !== null;
 
   const aside = `set-aside/${cipher.newId()}`;
-  await dbFile.setAside(aside);
-  for (const folder of DOCUMENT_FOLDERS) await files.moveInto(folder, aside);
-  await openDatabase(services);
-  await restoreBackup(services, request);
+  const putDatabaseBack = await dbFile.setAside(aside);
+  const moved: string[] = [];
+  try {
+    for (const folder of DOCUMENT_FOLDERS) {
+      await files.moveInto(folder, aside);
+      moved.push(folder);
+    }
+    await openDatabase(services);
+    await restoreBackup(services, request);
+  } catch (error) {
+    await putDatabaseBack();
+    for (const folder of moved) {
+      await files.remove(folder);
+      await files.moveInto(`${aside}/${folder}`, '');
+    }
+    if (!hadKey) await secrets.remove('databaseKey');
+    throw error;
+  }
 }

@@ -1,4 +1,4 @@
-import { handouts } from '@/db/schema/handouts';
+import { listHandoutIds } from '@/db/deletion';
 import type { Services } from '@/services/types';
 import { OUTGOING_FOLDER } from '../backup/outgoing';
 import { removeHandoutFiles } from '../handout/files';
@@ -12,7 +12,7 @@ export async function clearLeftovers(services: Services): Promise<void> {
   await clearUnfinishedImports(services);
 
   const folders = await files.list('handouts');
-  const inUse = new Set((await db.select({ id: handouts.id }).from(handouts)).map(({ id }) => id));
+  const inUse = new Set(await listHandoutIds(db));
   await removeHandoutFiles(
     services,
     folders.filter((id) => !inUse.has(id)),

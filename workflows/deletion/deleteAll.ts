@@ -1,5 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils';
 import { keepForRevoking, listLinksToRevoke } from '@/db/linksToRevoke';
+import type { PendingRevocation } from '@/db/revocations';
 import { SECRET_NAMES } from '@/services/secrets/types';
 import type { Services } from '@/services/types';
 import { openDatabase } from '../openDatabase';
@@ -13,14 +14,23 @@ export class UnfinishedDeletionError extends Error {}
 
 async function eraseEverything(services: Services): Promise<void> {
   const { dbFile, files, cache, secrets } = services;
-  await dbFile.erase();
-  await clearSurfaces(services);
+  // In this order, no read that was on its way to the widgets can land after they are cleared.
+  await dbFile.erase().finally(() => clearSurfaces(services));
   for (const name of await files.list('')) {
     if (name !== ORDER) await files.remove(name);
   }
   // The system keeps folders of its own in the cache, and may refuse to give them up.
   await Promise.allSettled((await cache.list('')).map((name) => cache.remove(name)));
   for (const name of SECRET_NAMES) await secrets.remove(name);
+}
+
+function linksIn(order: Uint8Array): PendingRevocation[] {
+  try {
+    return JSON.parse(new TextDecoder().decode(order));
+  } catch {
+    // The phone died while writing it. The links expire by themselves, and the app must still start.
+    return [];
+  }
 }
 
 /** Carries out a Delete all that has been ordered, if there is one. Each step can be repeated. */
@@ -30,7 +40,7 @@ export async function finishDeleteAll(services: Services): Promise<void> {
   try {
     await eraseEverything(services);
     await openDatabase(services);
-    await keepForRevoking(db, JSON.parse(new TextDecoder().decode(await files.read(ORDER))));
+    await keepForRevoking(db, linksIn(await files.read(ORDER)));
     await files.remove(ORDER);
   } catch (cause) {
     throw new UnfinishedDeletionError('Delete all did not finish.', { cause });

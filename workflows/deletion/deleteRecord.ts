@@ -61,5 +61,6 @@ export async function deleteRecord(services: Services, record: RecordRef): Promi
       deletion.handouts.map(({ id }) => id),
     ),
   ]);
-  return countLiveLinks(services, deletion) > 0 ? revokePending(services) : 0;
+  const liveLinks = countLiveLinks(services, deletion);
+  return liveLinks > 0 ? revokePending(services).catch(() => liveLinks) : 0;
 }
