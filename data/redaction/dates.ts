@@ -152,13 +152,26 @@ export const PLANS: Vocabulary = {
 
 /** They set the year that a date leaves out, by how far it is from this one. */
 export const OTHER_YEARS: Record<number, Vocabulary> = {
-  [-1]: { any: `last_year l'an_dernier l'année_dernière letztes_jahr letzten_jahres año_pasado pichle_saal पिछले_साल 去年` },
+  [-1]: {
+    any: `last_year l'an_dernier l'année_dernière letztes_jahr letzten_jahres año_pasado pichle_saal पिछले_साल 去年`,
+  },
   0: { any: 'this_year cette_année dieses_jahr dieses_jahres este_año is_saal इस_साल 今年' },
-  1: { any: `next_year l'an_prochain l'année_prochaine nächstes_jahr próximo_año año_que_viene agle_saal अगले_साल 明年` },
+  1: {
+    any: `next_year l'an_prochain l'année_prochaine nächstes_jahr próximo_año año_que_viene agle_saal अगले_साल 明年`,
+  },
 };
 
 export const OTHER_MONTHS: Record<number, Vocabulary> = {
-  [-1]: { any: 'last_month mois_dernier letzten_monat mes_pasado pichle_mahine पिछले_महीने 上月 上个月' },
+  [-1]: {
+    any: 'last_month mois_dernier letzten_monat mes_pasado pichle_mahine पिछले_महीने 上月 上个月',
+  },
   0: { any: 'this_month ce_mois diesen_monat este_mes is_mahine इस_महीने 本月 这个月' },
-  1: { any: 'next_month mois_prochain nächsten_monat próximo_mes agle_mahine अगले_महीने 下月 下个月' },
+  1: {
+    any: 'next_month mois_prochain nächsten_monat próximo_mes agle_mahine अगले_महीने 下月 下个月',
+  },
+};
+
+/** They make a date of "2/14", but not of "7/10", which could be a score. */
+export const BEFORE_A_LATE_DAY: Vocabulary = {
+  en: 'from by before after through starting started stopped seen admitted discharged drawn done',
 };

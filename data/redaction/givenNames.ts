@@ -1,18 +1,43 @@
-/** The packages have few Spanish women's names, and few German names of the older generations. */
+/** Given names that the packages are short of: pet forms, older generations and many migrants'. */
 import type { Vocabulary } from './vocabulary';
 
 export const MORE_GIVEN_NAMES: Vocabulary = {
-  es: `adoración águeda ainara ainhoa aitana almudena amaia amparo angustias anunciación arancha arantxa
-    aránzazu ascensión asunción azucena begoña belén candela candelaria carme charo chelo concha conchi
-    edurne encarna encarnación estíbaliz eulalia fuensanta garbiñe gema idoia inma inmaculada iratxe
-    itziar laia leire lupita macarena maite manoli mariluz maruja mireia montse naiara nekane nerea
-    neus nieves noelia nuria paqui pepa pili presentación puri purificación reme rocío sagrario
-    soraya trini uxía vicenta visitación ximena xiomara yaiza yesenia zaida`,
-  de: `adelheid annegret anneliese annemarie bärbel brunhilde christel dagmar dörte edeltraud elfriede
-    elke erna frauke gerlinde gertrud gisela gudrun hannelore hedwig heidemarie heidrun heike helga
-    herta hildegard ilse ingeborg irmgard jutta lieselotte margot margret marlies mechthild ortrud
-    renate rosemarie roswitha sieglinde sigrid silke traudl ulrike ute wiebke alois bernd bodo detlef
-    dieter dietmar eberhard eckhard egon erwin ewald friedhelm gerd gerhard gottfried günter günther
-    hartmut heinz helmut herbert holger horst jochen jörg jürgen karlheinz lothar manfred norbert
-    rainer reinhard rolf rüdiger siegfried udo uwe volker werner wilfried winfried wolfgang`,
+  es: `adoración águeda ainara ainhoa aitana aitor almudena amaia amparo angustias anunciación
+    arancha arantxa aránzazu arnau ascensión asier asunción azucena begoña belén beto candela
+    candelaria carme charo chelo chema chucho chus chuy citlali concha conchi cuca edurne encarna
+    encarnación estíbaliz eulalia fuensanta garbiñe gema goyo idoia iñaki inma inmaculada iratxe
+    itzel itziar josema josemi juanjo juanma juanra kike laia lalo leire loli lucho lupita
+    macarena maite mamen manoli manolo manu mariluz marisa maruja merche mireia montse nacho
+    naiara nando nekane nerea neus nieves noelia nuria paco pancho paqui paquita pepa pepe pepito
+    pili presentación puri purificación quique rafa reme rocío sagrario santi soraya tere toñi
+    toño trini txema unai uxía vicenta visitación xavi ximena xiomara xóchitl yadira yaiza yaretzi
+    yesenia yoli yuliana zaida`,
+  de: `adelheid almut alois anke annegret anneliese annemarie antje bärbel bernd berthold birte
+    bodo brunhilde burkhard christel dagmar detlef dieter dietmar dörte eberhard eckhard edeltraud
+    edeltraut egon ekkehard elfriede elke elsbeth erna erwin ewald frauke friedhelm gabi gerd
+    gerda gerhard gerlinde gertrud gesa gisbert gisela gottfried gudrun gundula günter günther
+    hanne hannelore hansjörg hartmut hedwig heidemarie heidrun heike heiko heiner heinz helga
+    helge helmut herbert herta hildegard hiltrud holger horst ilse imke inge ingeborg irmgard
+    irmtraud jannik jochen jörg jürgen jutta karlheinz käthe kunigunde lene lieselotte lothar
+    maike malte manfred margot margret marlies mechthild meike norbert ortrud ottmar rainer
+    reinhard reinhold renate resi rolf rosemarie roswitha rüdiger sepp siegfried sieglinde sigrid
+    silke steffi torben traudl traute trude udo uli ulla ulrike uschi ute uwe volker waltraud
+    waltraut werner wiebke wilfried wiltrud winfried wolfgang`,
+  en: `aisling alasdair alfie aoife arlo bethan bronagh bronwen callum caoimhe carys catriona
+    cerys ciara ciaran clodagh cillian dafydd darragh declan deandre deshawn eilidh eoin euan
+    fergus fionnuala freya gareth grainne hamish huw imogen isla jalen jaxon jayden kaitlyn kayden
+    keisha kieran lachlan lakeisha latoya maeve mairead maisie mhairi morag nevaeh niall niamh
+    oisin orla padraig rhiannon rhys roisin saoirse shanice sian sinead siobhan tamika tamsin
+    tyrell`,
+  fr: `anaïs aurélien baptiste capucine corentin elouan enzo erwan gaëlle gwenaël gwenaëlle kylian
+    léo lilou loïc maël maëlle mathéo mathis maxence maylis nolwenn océane ophélie ronan soizic
+    solenn timéo titouan yanis yann yannick`,
+  any: `abdallah abdelkader abdullah adel adnan ahmet aïcha amadou amina aminata amira anas ayşe
+    aziz bilal burak chaïma djamel driss dmitri elif emine emre esra fadila fatiha fatma fatou
+    fatoumata fayçal galina habib hafsa hakan hakim halima hamza hanane hassan hatice hicham houda
+    hüseyin ibrahim ibrahima ilyas irina ismail jamal jamila kamel kemal khadija khaled khalid
+    latifa leyla ludmila mahmoud malika mamadou mariam maryam mehdi mehmet meryem mourad moussa
+    murat mustafa nabil naïma nasser nawal nour oksana oleg omar osman oumar ousmane rachid
+    rachida said samia samir samira selim sergei serkan sofiane souad tariq tatjana walid yasmina
+    yassine youssef yuri zahra zeynep zohra`,
 };

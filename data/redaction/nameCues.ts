@@ -29,18 +29,22 @@ export const DETERMINERS: Vocabulary = {
 
 /** Form fields that hold a name. They count when a colon or a column gap follows. */
 export const NAME_LABELS: Vocabulary = {
-  en: `name surname forename patient pt physician provider consultant attending surgeon clinician gp
-    pcp pathologist radiologist author signed signature by next_of_kin contact guardian guarantor
-    insured attn cc`,
+  en: `name surname forename patient pt physician provider consultant attending surgeon clinician
+    gp pcp pathologist radiologist author signed signature by next_of_kin contact guardian
+    guarantor insured attn cc subscriber policyholder member caregiver witness anesthesiologist
+    anaesthetist sonographer technologist prescriber referrer`,
   fr: `nom prénom prénoms nom_de_naissance nom_d'usage nom_usuel nom_de_famille patiente médecin
     médecin_traitant prescripteur praticien opérateur chirurgien anesthésiste biologiste interne
-    destinataire par personne_de_confiance assuré`,
+    destinataire par personne_de_confiance assuré nom_marital nom_de_jeune_fille
+    personne_à_prévenir correspondant radiologue demandeur signataire bénéficiaire`,
   de: `vorname nachname familienname geburtsname patientenname patientin pat arzt ärztin hausarzt
     hausärztin operateur assistenz untersucher befunder einsender zuweiser versicherter
-    ansprechpartner unterschrift`,
-  es: `nombre nombres apellido apellidos nombre_completo apellido_paterno apellido_materno paciente
-    médico médica facultativo responsable responsable_clínico solicitante peticionario tratante
-    remitente cirujano por firmado firma fdo tutor acompañante titular contacto`,
+    ansprechpartner unterschrift behandler anästhesist überweiser betreuer notfallkontakt
+    angehörige`,
+  es: `nombre nombres apellido apellidos nombre_completo apellido_paterno apellido_materno
+    paciente médico médica facultativo responsable responsable_clínico solicitante peticionario
+    tratante remitente cirujano por firmado firma fdo tutor acompañante titular contacto elaboró
+    revisó validó derechohabiente asegurado anestesista anestesiólogo ayudante enfermera testigo`,
   hi: 'naam नाम मरीज़ रोगी चिकित्सक हस्ताक्षर अभिभावक',
 };
 
@@ -60,57 +64,50 @@ export const INTRODUCTIONS: Vocabulary = {
   hi: 'mera_naam mera_nam uska_naam unka_naam मेरा_नाम उसका_नाम उनका_नाम अपना_नाम',
 };
 
-/** Relatives, carers and greetings: a name often follows. */
+/** Carers, roles and greetings: a name often follows. */
 export const PERSON_CUES: Vocabulary = {
-  en: `wife husband partner spouse son daughter mother mom mum father dad brother sister aunt auntie
-    uncle cousin niece nephew grandma grandpa grandmother grandfather granny grandson granddaughter
-    in_law friend boyfriend girlfriend fiance fiancee neighbor neighbour boss colleague coworker
-    roommate baby kid child toddler boy girl twin patient pt male female man woman gp therapist
-    physio pharmacist midwife dietitian dentist surgeon cardiologist endocrinologist oncologist
-    neurologist coach trainer carer caregiver named name_is i'm im i_am this_is call_me dear hi hello
-    hey thanks regards sincerely cheers signed seen_by referred_by signed_by spoke_to talked_to`,
-  fr: `femme mari époux épouse conjoint conjointe compagne compagnon fils fille mère maman père papa
-    frère sœur tante oncle cousin cousine nièce neveu mamie papi ami amie copain copine voisin
-    voisine collègue bébé enfant patient patiente médecin généraliste infirmier infirmière kiné
-    pharmacien pharmacienne cardiologue gynéco gynécologue interne confrère née s'appelle nommé
-    nommée je_suis moi_c'est ici cher chère bonjour salut merci cordialement confraternellement signé`,
-  de: `mann ehemann ehefrau partner partnerin sohn tochter mutter mama vater papa bruder schwester
-    tante onkel cousin cousine nichte neffe oma opa enkel enkelin schwiegermutter schwager freund
-    freundin nachbar nachbarin chef chefin kollege kollegen kollegin baby kind patient patienten
-    patientin pat hausarzt hausärztin arzt ärztin oberarzt oberärztin chefarzt hebamme pfleger
-    therapeutin heißt namens ich_bin hier_ist liebe lieber hallo danke gruß grüße grüßen lg vg mfg`,
-  es: `esposa esposo marido mujer pareja hijo hija madre mamá padre papá hermano hermana tío tía primo
-    prima sobrino sobrina abuelo abuela nieto nieta suegro suegra cuñado cuñada amigo amiga novio
-    novia vecino vecina jefe jefa compañero compañera bebé niño niña paciente médico médica
-    enfermero enfermera matrona fisio cardiólogo cardióloga endocrino se_llama llamado llamada soy
-    estimado estimada querido querida hola gracias saludos saludo atentamente atte firmado`,
-  hi: `patni pati biwi beta bete beti maa mummy papa pitaji bhai bhaiya behen behan bahan didi chacha
-    chachi mama mami mausi bua dada dadi nana nani saas sasur bhabhi bahu dost saheli padosi naam
-    main namaste पत्नी पति बीवी बेटा बेटे बेटी पुत्र पुत्री माँ माता मम्मी पापा पिता पिताजी भाई भैया बहन दीदी चाचा
-    चाची मामा मामी मौसी बुआ दादा दादी नाना नानी सास ससुर भाभी बहू पोता पोती दोस्त मित्र सहेली पड़ोसी मरीज़ रोगी
-    नर्स नाम मैं नमस्ते प्रिय धन्यवाद मंत्री प्रधानमंत्री मुख्यमंत्री राष्ट्रपति अध्यक्ष सचिव अधिकारी नेता निदेशक लेखक
-    कवि गुरु राजा रानी बाबा`,
+  en: `baby kid child toddler boy girl twin patient pt male female man woman gp therapist physio
+    pharmacist midwife dietitian dentist surgeon cardiologist endocrinologist oncologist
+    neurologist coach trainer carer caregiver named name_is i'm im i_am this_is call_me dear hi
+    hello hey thanks regards sincerely cheers signed seen_by referred_by signed_by spoke_to
+    talked_to endo gyno obgyn derm rheum psychiatrist psychologist counsellor counselor
+    chiropractor osteopath nutritionist receptionist manager told tell ask asked texted
+    according_to`,
+  fr: `bébé enfant patient patiente médecin généraliste infirmier infirmière kiné pharmacien
+    pharmacienne cardiologue gynéco gynécologue interne confrère née s'appelle nommé nommée
+    je_suis moi_c'est ici cher chère bonjour salut merci cordialement confraternellement signé
+    ostéo dermato endocrino psy dentiste sage_femme diététicienne selon d'après`,
+  de: `baby kind patient patienten patientin pat hausarzt hausärztin arzt ärztin oberarzt
+    oberärztin chefarzt hebamme pfleger therapeutin heißt namens ich_bin hier_ist liebe lieber
+    hallo danke gruß grüße grüßen lg vg mfg physio therapeut apotheker apothekerin zahnarzt
+    zahnärztin frauenärztin kardiologe kardiologin betreuer betreuerin laut`,
+  es: `mujer jefe bebé niño niña paciente médico médica enfermero enfermera matrona fisio
+    cardiólogo cardióloga endocrino se_llama llamado llamada soy estimado estimada querido querida
+    hola gracias saludos saludo atentamente atte firmado endocrina ginecóloga ginecólogo psicóloga
+    psicólogo nutrióloga nutricionista dentista pediatra cuidadora farmacéutica según`,
+  hi: `naam main namaste मरीज़ रोगी नर्स नाम मैं नमस्ते प्रिय धन्यवाद मंत्री प्रधानमंत्री
+    मुख्यमंत्री राष्ट्रपति अध्यक्ष सचिव अधिकारी नेता निदेशक लेखक कवि गुरु राजा रानी बाबा न्यायाधीश
+    वकील विधायक सांसद प्रवक्ता अभिनेता अभिनेत्री गायक खिलाड़ी कप्तान पत्रकार शिक्षक राज्यपाल
+    आयुक्त अधीक्षक प्रबंधक सरपंच`,
 };
 
 /** What people do and things don't, and the honorifics and degrees that follow a name. */
 export const AFTER_A_PERSON: Vocabulary = {
-  en: `said says told tells thinks thought asked asks wants suggested prescribed ordered called
-    phoned texted emailed wrote noticed mentioned recommended referred lives takes saw_me was_born is_from died
-    dob md rn np phd mbbs frcp jr`,
-  fr: `dit a_dit m'a_dit me_dit pense trouve veut m'a_prescrit a_prescrit m'a_conseillé habite prend
-    a_de_la né_le née_le`,
-  de: 'sagt sagte meint meinte denkt glaubt findet fragt wohnt nimmt empfahl geb geboren',
-  es: 'dice dijo me_dijo me_dice cree piensa opina quiere me_recetó me_mandó vive toma nació',
-  hi: `ji sahab saheb sir bhai didi ne kehti kehta kehte bolti bolta ko_pata जी साहब साहिब ने कहती कहता
-    बोली बोला बोले जन्म का_जन्म का_कहना उम्र आयु पुत्र पुत्री`,
+  en: `wants prescribed ordered called noticed recommended referred lives takes saw_me was_born
+    is_from died dob md rn np phd mbbs frcp jr drove_me gave_me took_me`,
+  fr: `trouve veut m'a_prescrit a_prescrit m'a_conseillé habite prend a_de_la né_le née_le`,
+  de: 'findet wohnt nimmt empfahl geb geboren',
+  es: 'quiere me_recetó me_mandó vive toma nació',
+  hi: `sahab saheb sir bhai didi ne ko_pata जी साहब साहिब ने जन्म का_जन्म का_कहना उम्र आयु पुत्र
+    पुत्री`,
 };
 
 /** They follow the subject of a sentence, be it a person or a thing. */
 export const AFTER_A_SUBJECT: Vocabulary = {
-  en: 'is has was had got gets needs keeps who',
-  fr: 'a est avait fait qui',
-  de: 'hat ist hatte war',
-  es: 'tiene tuvo está lleva',
+  en: 'is has was had got gets needs keeps who and_i',
+  fr: `a est avait fait qui et_moi m'a`,
+  de: 'hat ist hatte war und_ich will',
+  es: 'tiene tuvo está lleva y_yo',
   hi: 'ko ka ki ke को का की के',
 };
 
@@ -140,4 +137,68 @@ export const NOT_NAMES: Vocabulary = {
   es: `servicio unidad sección departamento clínica centro complejo fundación instituto universitario
     calle avda avenida ctra paseo edad sexo fecha domicilio dirección correo teléfono nhc dni nºcol
     colegiado adjunto residente varón lunes martes miércoles jueves viernes sábado`,
+};
+
+/** Family and friends: a name follows even more often. */
+export const RELATIVES: Vocabulary = {
+  en: `wife husband partner spouse son daughter mother mom mum father dad brother sister aunt
+    auntie uncle cousin niece nephew grandma grandpa grandmother grandfather granny grandson
+    granddaughter in_law friend boyfriend girlfriend fiance fiancee neighbor neighbour boss
+    colleague coworker roommate hubby gf bf sis bro nan nana grandad stepson stepdaughter stepmom
+    stepdad flatmate housemate buddy mate`,
+  fr: `femme mari époux épouse conjoint conjointe compagne compagnon fils fille mère maman père
+    papa frère sœur tante oncle cousin cousine nièce neveu mamie papi ami amie copain copine
+    voisin voisine collègue papy tata tonton coloc pote`,
+  de: `mann ehemann ehefrau partner partnerin sohn tochter mutter mama vater papa bruder
+    schwester tante onkel cousin cousine nichte neffe oma opa enkel enkelin schwiegermutter
+    schwager freund freundin nachbar nachbarin chef chefin kollege kollegen kollegin
+    schwiegervater schwiegersohn schwiegertochter schwägerin lebensgefährte lebensgefährtin
+    mitbewohner mitbewohnerin kumpel`,
+  es: `esposa esposo marido pareja hijo hija madre mamá padre papá hermano hermana tío tía primo
+    prima sobrino sobrina abuelo abuela nieto nieta suegro suegra cuñado cuñada amigo amiga novio
+    novia vecino vecina jefa compañero compañera yerno nuera comadre compadre abuelita abuelito`,
+  hi: `patni pati biwi beta bete beti maa mummy papa pitaji bhai bhaiya behen behan bahan didi
+    chacha chachi mama mami mausi bua dada dadi nana nani saas sasur bhabhi bahu dost saheli
+    padosi devar nanad jiju bhatija bhatiji pota poti पत्नी पति बीवी बेटा बेटे बेटी पुत्र पुत्री
+    माँ माता मम्मी पापा पिता पिताजी भाई भैया बहन दीदी चाचा चाची मामा मामी मौसी बुआ दादा दादी नाना
+    नानी सास ससुर भाभी बहू पोता पोती दोस्त मित्र सहेली पड़ोसी देवर ननद जीजा दामाद भतीजा भतीजे
+    भतीजी भांजा भांजी पोते पड़ोसन माताजी बिटिया`,
+};
+
+/** They end a letter, above its signature. */
+export const CLOSINGS: Vocabulary = {
+  any: `sincerely faithfully regards wishes cordialement confraternellement salutations
+    distinguées grüßen grüße gruß hochachtungsvoll atentamente cordialmente saludo saludos`,
+};
+
+/** They stand under or beside a signature. */
+export const ROLES: Vocabulary = {
+  en: `consultant registrar attending resident physician surgeon specialist nurse
+    general_practitioner secretary`,
+  fr: `interne externe praticien chef_de médecin chirurgien infirmière infirmier sage_femme cadre
+    secrétaire`,
+  de: `chefarzt chefärztin oberarzt oberärztin assistenzarzt assistenzärztin stationsarzt
+    stationsärztin facharzt fachärztin direktor direktorin`,
+  es: `médico médica residente adjunto adjunta especialista facultativo jefe_de jefa_de enfermera
+    enfermero colegiado colegiada`,
+};
+
+/** They follow the number in an age. */
+export const AGE_WORDS: Vocabulary = {
+  any: 'yo y/o years_old year_old ans jahre_alt j años साल_की वर्षीय',
+};
+
+export const AND: Vocabulary = {
+  any: 'and et und y aur और',
+};
+
+/** What only people do. Before these, even an unknown word in lower case is a name. */
+export const SPEECH: Vocabulary = {
+  en: `said says told tells thinks thought asked asks suggested phoned texted emailed wrote
+    mentioned rang reckons reminded insists messaged`,
+  fr: `dit a_dit m'a_dit me_dit pense`,
+  de: 'sagt sagte meint meinte denkt glaubt fragt',
+  es: 'dice dijo me_dijo me_dice cree piensa opina',
+  hi: `ji ne_kaha ne_bola ne_bataya kehti kehta kehte bolti bolta keh_rahi keh_raha bol_rahi
+    bol_raha कहती कहता बोली बोला बोले कह_रही कह_रहा`,
 };

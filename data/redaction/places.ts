@@ -113,6 +113,15 @@ export const INSTITUTIONS: Vocabulary = {
 export const BEFORE_A_TOWN: Vocabulary = { any: 'in at from near à de en aus bei' };
 
 /** The larger Indian cities in Devanagari, which the generated list has only in Latin letters. */
-export const HINDI_TOWNS = `दिल्ली मुंबई कोलकाता चेन्नई बेंगलुरु बैंगलोर हैदराबाद अहमदाबाद पुणे जयपुर लखनऊ कानपुर नागपुर
-  इंदौर भोपाल पटना वडोदरा लुधियाना आगरा नासिक मेरठ वाराणसी बनारस प्रयागराज इलाहाबाद रांची अमृतसर चंडीगढ़ नोएडा
-  गुरुग्राम गुड़गांव ग़ाज़ियाबाद फ़रीदाबाद देहरादून रायपुर जोधपुर उदयपुर ग्वालियर जबलपुर गोरखपुर शिमला मथुरा`;
+export const HINDI_TOWNS = `दिल्ली मुंबई कोलकाता चेन्नई बेंगलुरु बैंगलोर हैदराबाद अहमदाबाद पुणे
+  जयपुर लखनऊ कानपुर नागपुर इंदौर भोपाल पटना वडोदरा लुधियाना आगरा नासिक मेरठ वाराणसी बनारस
+  प्रयागराज इलाहाबाद रांची अमृतसर चंडीगढ़ नोएडा गुरुग्राम गुड़गांव ग़ाज़ियाबाद फ़रीदाबाद देहरादून
+  रायपुर जोधपुर उदयपुर ग्वालियर जबलपुर गोरखपुर शिमला मथुरा बरेली अलीगढ़ मुरादाबाद सहारनपुर झाँसी
+  अजमेर बीकानेर अलवर उज्जैन धनबाद जमशेदपुर भागलपुर मुज़फ़्फ़रपुर दरभंगा हरिद्वार रोहतक पानीपत
+  हिसार जालंधर पटियाला बिलासपुर भिलाई राजकोट ठाणे औरंगाबाद गुवाहाटी भुवनेश्वर श्रीनगर जम्मू`;
+
+/** German streets that are named without a word for "street": "An der Linde 12". */
+export const STREET_OPENERS: Vocabulary = {
+  de: `am im zum zur an_der an_den auf_der auf_dem in_der in_den hinter_der hinter_dem unter_den
+    vor_dem bei_der`,
+};

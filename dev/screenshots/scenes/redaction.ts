@@ -30,7 +30,10 @@ export const scenes: Scene[] = [
     name: 'redaction-edited',
     async steps(phone) {
       await preview(phone, MESSAGES.english);
-      await phone.type(phone.t('redaction.willBeSent'), '[NAME] saw me on [249 days ago] and told Maria.');
+      await phone.type(
+        phone.t('redaction.willBeSent'),
+        '[NAME] saw me on [249 days ago] and told Maria.',
+      );
       await phone.tap(phone.t('redaction.send'));
     },
   },

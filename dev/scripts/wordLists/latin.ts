@@ -6,6 +6,7 @@ import { dictionary as es } from '@zxcvbn-ts/language-es-es';
 import { dictionary as fr } from '@zxcvbn-ts/language-fr';
 import nlp from 'compromise';
 import stopwords from 'stopwords-iso';
+import { ALSO_WORDS } from '@/data/redaction/alsoWords';
 import { MORE_GIVEN_NAMES } from '@/data/redaction/givenNames';
 import { INDIAN_GIVEN_NAMES, INDIAN_SURNAMES } from '@/data/redaction/indianNames';
 import { termsOf } from '@/domain/redaction/text/patterns';
@@ -19,6 +20,11 @@ const CODES = Object.keys(SOURCES) as Code[];
 const HOME_LOCALES = (['en', 'en_IN', 'fr', 'de', 'de_AT', 'es', 'es_MX'] as const).map(
   (code) => allLocales[code],
 );
+/** Their given names are common in the home countries too. Short ones would match words. */
+const NEIGHBOUR_LOCALES = (
+  ['de_CH', 'fr_BE', 'fr_CH', 'en_AU', 'en_NG', 'hr', 'pl', 'pt_BR', 'pt_PT', 'tr'] as const
+).map((code) => allLocales[code]);
+const SHORTEST_NEIGHBOUR_NAME = 5;
 const FAMILIAR_SURNAMES = 2500;
 const COMMONEST_SURNAMES = 300;
 const US_SURNAMES = 50_000;
@@ -55,11 +61,19 @@ function fromCompromise(tag: RegExp): string[] {
   return Object.keys(lexicon).filter((word) => tag.test(String(lexicon[word])));
 }
 
+const anyWords = keysOf(
+  CODES.flatMap((code) => [...SOURCES[code].commonWords, ...SOURCES[code].wikipedia]),
+);
+const neighbourNames = [
+  ...keysOf(fromFaker(NEIGHBOUR_LOCALES, ({ person }) => person?.first_name)),
+].filter((key) => key.length >= SHORTEST_NEIGHBOUR_NAME && !anyWords.has(key));
+
 // The French package has its given names and surnames under each other's keys.
 const familiarGiven = keysOf([
   ...termsOf(INDIAN_GIVEN_NAMES, MORE_GIVEN_NAMES),
   ...[en.firstnames, de.firstnames, es.firstnames, fr.lastnames].flat(),
   ...fromFaker(HOME_LOCALES, (locale) => locale.person?.first_name),
+  ...neighbourNames,
   ...fromCompromise(/MaleName|FemaleName|FirstName/),
 ]);
 const familiarSurnames = keysOf([
@@ -86,7 +100,8 @@ function isOwnWord(key: string, code: Code): boolean {
   return rankOf(key, code) * OWN_WORD_RATIO < Math.max(...elsewhere);
 }
 
-const isSaidEverywhere = (key: string): boolean => CODES.every((code) => rankOf(key, code) < FREQUENT_RANK);
+const isSaidEverywhere = (key: string): boolean =>
+  CODES.every((code) => rankOf(key, code) < FREQUENT_RANK);
 
 /** English words from lists that mark or leave out names. Many are words in other languages too. */
 const dictionaryWords = keysOf([
@@ -123,9 +138,14 @@ function isInflected(key: string, code: Code): boolean {
 /** Subtitles are full of names, which have to be sifted out. */
 function spokenWords(code: Code): string[] {
   const words = [...ranks[code].keys()].filter(
-    (key) => !isFamiliar(key) || dictionaryWords.has(key) || isOwnWord(key, code) || isLocalWord(key, code) || isInflected(key, code),
+    (key) =>
+      !isFamiliar(key) ||
+      dictionaryWords.has(key) ||
+      isOwnWord(key, code) ||
+      isLocalWord(key, code) ||
+      isInflected(key, code),
   );
-  return code === 'en' ? [...words, ...dictionaryWords] : words;
+  return [...words, ...termsOf(ALSO_WORDS[code] ?? ''), ...(code === 'en' ? dictionaryWords : [])];
 }
 
 function writtenWords(code: Code): string[] {
@@ -145,6 +165,7 @@ function functionWords(code: Code): string[] {
 
 const towns = [
   ...fromFaker(HOME_LOCALES, (locale) => locale.location?.city_name),
+  ...fromFaker([allLocales.es], (locale) => locale.location?.county),
   ...fromCompromise(/City/),
 ];
 const countries = [

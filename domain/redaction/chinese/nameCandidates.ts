@@ -1,6 +1,6 @@
 /** The names that could start at a character, each with what it costs to read it as one. */
 import * as chinese from '@/data/redaction/chinese';
-import { followedBy, oneOf, precededBy, termsOf } from '../text/patterns';
+import { followedBy, HAN, oneOf, precededBy, termsOf } from '../text/patterns';
 import { costsOf, type Segment } from './segment';
 
 /** What each form of name costs before its characters do. */
@@ -18,6 +18,8 @@ const DOUBLE_SURNAME_COST = 4;
 const RARE_GIVEN_CHARACTER_COST = 12;
 /** Taken off for each side on which a word such as "my daughter" or "says" stands. */
 const CUE_DISCOUNT = 3;
+/** Taken off in 我叫高峰, where even a common word is a name. */
+const INTRODUCTION_DISCOUNT = 10;
 const LONGEST_FOREIGN_NAME = 8;
 
 const SURNAMES = new Set(chinese.SURNAMES.replace(/\s/g, ''));
@@ -25,10 +27,16 @@ const DOUBLE_SURNAMES = new Set(termsOf(chinese.DOUBLE_SURNAMES));
 const TITLE = new RegExp(oneOf(termsOf(chinese.TITLES_AFTER)), 'y');
 const hasCueBefore = precededBy(oneOf(termsOf(chinese.BEFORE_A_NAME)));
 const hasCueAfter = followedBy(oneOf(termsOf(chinese.AFTER_A_NAME, chinese.TITLES_AFTER)));
+const isIntroduced = precededBy(oneOf(termsOf(chinese.INTRODUCTIONS)));
+const endsClause = followedBy(`(?![${HAN}])|今年`);
 
 function name(text: string, start: number, end: number, cost: number): Segment {
   const cues = Number(hasCueBefore(text, start)) + Number(hasCueAfter(text, end));
-  return { start, end, nameEnd: end, cost: cost - cues * CUE_DISCOUNT };
+  const discount =
+    isIntroduced(text, start) && endsClause(text, end)
+      ? INTRODUCTION_DISCOUNT
+      : cues * CUE_DISCOUNT;
+  return { start, end, nameEnd: end, cost: cost - discount };
 }
 
 function givenCost(character: string): number {

@@ -11,7 +11,7 @@ const MEDICAL_WORD = new RegExp(
   `${oneOf(termsOf(chinese.NAME_LIKE_WORDS))}|[${HAN}]{1,2}${oneOf(termsOf(chinese.DRUG_ENDINGS))}`,
   'g',
 );
-const FIELD_NAME = `${oneOf(termsOf(chinese.NAME_FIELDS))} ?:\\s?|姓 ?名[\\s:]{0,2}`;
+const FIELD_NAME = `${oneOf(termsOf(chinese.NAME_FIELDS))}(?: ?:\\s?|[ \\t])|姓 ?名[\\s:]{0,2}`;
 const FIELD_END = `(?:(?![${HAN}])|(?=${oneOf(termsOf(chinese.OTHER_FIELDS))}))`;
 /** Forms pad a name of two characters with a space. */
 const FIELD = new RegExp(`(?:${FIELD_NAME})(?<name>[${HAN}] ?[${HAN}]{1,3}?)${FIELD_END}`, 'g');
@@ -75,7 +75,7 @@ export function findChineseNames(source: string): Span[] {
   const text = blankOut(source, matchesOf(MEDICAL_WORD, source));
   const runs = matchesOf(RUN, text);
   const names = joinNeighbours(
-    [...namesInFields(source), ...dottedNames(text), ...likelyNames(text, runs)],
+    [...namesInFields(text), ...dottedNames(text), ...likelyNames(text, runs)],
     0,
   );
   return [...names, ...repeats(text, runs, names)].map((range) => spanOf('name', range));

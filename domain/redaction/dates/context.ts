@@ -24,7 +24,11 @@ export function isBirthDate(text: string, { start, end }: Range): boolean {
 
 /** The nearest word with a tense decides, first before the date and then after it. */
 function pointsAhead(text: string, { start, end }: Range): boolean {
-  const before = text.slice(Math.max(0, start - REACH), start).split(CLAUSE_BREAK).at(-1) ?? '';
+  const before =
+    text
+      .slice(Math.max(0, start - REACH), start)
+      .split(CLAUSE_BREAK)
+      .at(-1) ?? '';
   const [clause = ''] = text.slice(end, end + REACH).split(CLAUSE_BREAK);
   const [after = ''] = clause.split(',');
   const tense = matchesOf(TENSE, before).at(-1) ?? matchesOf(TENSE, after)[0];
@@ -32,14 +36,18 @@ function pointsAhead(text: string, { start, end }: Range): boolean {
 }
 
 /** Reads a phrase such as "last year" right beside a date. */
-function shiftReader(phrases: Record<number, Vocabulary>): (text: string, date: Range) => number | undefined {
+function shiftReader(
+  phrases: Record<number, Vocabulary>,
+): (text: string, date: Range) => number | undefined {
   const shifts = Object.entries(phrases).map(([shift, vocabulary]) => ({
     shift: Number(shift),
     standsBefore: precededBy(`${anyOf(vocabulary)}[^.,]{0,8}`),
     standsAfter: followedBy(`[^.,]{0,6}${anyOf(vocabulary)}`),
   }));
   return (text, { start, end }) =>
-    shifts.find(({ standsBefore, standsAfter }) => standsBefore(text, start) || standsAfter(text, end))?.shift;
+    shifts.find(
+      ({ standsBefore, standsAfter }) => standsBefore(text, start) || standsAfter(text, end),
+    )?.shift;
 }
 
 const yearShiftAt = shiftReader(words.OTHER_YEARS);

@@ -1,4 +1,4 @@
-import { AFTER_A_DAY, BEFORE_A_DAY } from '@/data/redaction/dates';
+import { AFTER_A_DAY, BEFORE_A_DAY, BEFORE_A_LATE_DAY } from '@/data/redaction/dates';
 import { hasUnitAt, isQuantity, NUMBER_END, NUMBER_START, UNIT } from '../numbers/quantities';
 import type { Languages } from '../text/languages';
 import { anyOf, followedBy, precededBy, type Match } from '../text/patterns';
@@ -10,6 +10,13 @@ const SEPARATOR = ' ?[-/.|] ?';
 const hasCueBefore = precededBy(`${anyOf(BEFORE_A_DAY)}[\\s.,:]{0,3}(?:the )?`);
 const hasCueAfter = followedBy(` ?${anyOf(AFTER_A_DAY)}`);
 const hasRangeAfter = followedBy(' ?(?:-|bis|und) ?(?:zum )?\\d\\d?\\.\\d');
+const LATE_DAY = '(?:1[3-9]|2\\d|3[01])';
+const HAS_LATE_DAY = new RegExp(LATE_DAY);
+const hasWeakCueBefore = precededBy(`${anyOf(BEFORE_A_LATE_DAY)} `);
+const opensDayRange = followedBy(
+  ` ?(?:-|to) ?(?:${MONTH}/${LATE_DAY}|${LATE_DAY}/${MONTH})\\b(?!${UNIT})`,
+);
+const endsRange = precededBy('\\d/\\d\\d? ?(?:-|to) ?');
 
 const pair = (separator: string): string => `(?<first>${DAY})${separator}(?<second>${DAY})`;
 const numeric = (source: string, accepts?: DateForm['accepts']): DateForm =>
@@ -27,11 +34,22 @@ function isSignalled(text: string, match: Match): boolean {
   return (isPadded || isCued(text, match)) && !isQuantity(text, match);
 }
 
+/** "From 2/14" and "9/2-9/16" are dates, where "from 7/10" and "1/4-1/2" are not. */
+function isUnlikeAFraction(text: string, match: Match): boolean {
+  const { start, end, value } = match;
+  if (isQuantity(text, match)) return false;
+  if (opensDayRange(text, end)) return true;
+  return (
+    HAS_LATE_DAY.test(value) &&
+    value !== '24/7' &&
+    (hasWeakCueBefore(text, start) || endsRange(text, start))
+  );
+}
+
 /** Only English puts the month first. Elsewhere 05/18 is May 2018. */
 function isDayAndMonth(text: string, match: Match, languages: Languages): boolean {
-  return (
-    (languages.includes('en') || Number(match.groups.second) <= 12) && isSignalled(text, match)
-  );
+  if (languages.includes('en')) return isSignalled(text, match) || isUnlikeAFraction(text, match);
+  return Number(match.groups.second) <= 12 && isSignalled(text, match);
 }
 
 /** German letters date a history as "Stent 11/19". A tablet's two strengths are round, as in 5/25. */

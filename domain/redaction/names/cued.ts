@@ -7,6 +7,7 @@ import {
   INTRODUCTIONS,
   isSubject,
   PERSON_CUES,
+  RELATIVES,
   TITLES,
 } from './cues';
 import {
@@ -44,8 +45,20 @@ function couldBeLowerCaseName(word: Word): boolean {
   return meansNothingElse(word) || (isListed && !isFunction && !isReserved);
 }
 
+/** "le goff" and "del río", but not "de guardia". */
+function opensLowerCaseSurname(word: Word): boolean {
+  const surname = wordAfter(word)?.entry;
+  if (!isParticle(word) || !surname?.isSurname || surname.isFunction) return false;
+  return !surname.isOrdinary || word.key !== 'de';
+}
+
 function couldOpenName(word: Word): boolean {
-  return opensName(word) || couldBeName(word) || couldBeLowerCaseName(word);
+  return (
+    opensName(word) ||
+    opensLowerCaseSurname(word) ||
+    couldBeName(word) ||
+    couldBeLowerCaseName(word)
+  );
 }
 
 function followsTitle(passage: Passage, word: Word): boolean {
@@ -98,12 +111,16 @@ export function isHintedName(passage: Passage, word: Word): boolean {
   if (!PERSON_CUES.endingAt(word.previous, passage.languages)) return false;
   if (!AFTER_A_CUE.test(word.gap) || isEponym(word) || namesAMedicine(passage, word)) return false;
 
-  const { isGiven, isEveryday } = word.entry;
+  const { isGiven, isListed, isEveryday, isMedical } = word.entry;
+  const followsRelative =
+    RELATIVES.endingAt(wordBefore(word), passage.languages)?.shape === 'lower';
   if (word.shape === 'capital') {
+    if (followsRelative && capitalsTell(passage) && !isMedical) return couldBeName(word);
     const isUnusual =
       capitalsTell(passage) || word.gap !== ', ' ? !isEveryday : meansNothingElse(word);
     return couldBeName(word) && (isGiven || isUnusual);
   }
-  if (isGiven && meansNothingElse(word)) return word.key.length > 2;
+  if ((isGiven || (isListed && followsRelative)) && meansNothingElse(word))
+    return word.key.length > 2;
   return isSubject(passage, word) && couldBeLowerCaseName(word) && (isGiven || !isEveryday);
 }

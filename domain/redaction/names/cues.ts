@@ -6,9 +6,11 @@ import { isFieldName, isFieldValue, phrases } from '../text/phrases';
 export const TITLES = phrases(cues.TITLES);
 export const DOUBTFUL_TITLES = phrases(cues.DOUBTFUL_TITLES);
 export const INTRODUCTIONS = phrases(cues.INTRODUCTIONS);
-export const PERSON_CUES = phrases(cues.PERSON_CUES);
-export const AFTER_A_PERSON = phrases(cues.AFTER_A_PERSON);
-const AFTER_A_SUBJECT = phrases(cues.AFTER_A_SUBJECT, cues.AFTER_A_PERSON);
+export const PERSON_CUES = phrases(cues.PERSON_CUES, cues.RELATIVES);
+export const RELATIVES = phrases(cues.RELATIVES);
+export const AFTER_A_PERSON = phrases(cues.AFTER_A_PERSON, cues.SPEECH);
+const SPEECH = phrases(cues.SPEECH);
+const AFTER_A_SUBJECT = phrases(cues.AFTER_A_SUBJECT, cues.AFTER_A_PERSON, cues.SPEECH);
 const NAME_LABELS = phrases(cues.NAME_LABELS);
 const NAMED_THINGS = phrases(cues.NAMED_THINGS);
 const DETERMINERS = phrases(cues.DETERMINERS);
@@ -35,4 +37,8 @@ export function actsLikeAPerson({ languages }: Passage, { next }: Word): boolean
 
 export function isSubject({ languages }: Passage, word: Word): boolean {
   return AFTER_A_SUBJECT.startingAt(wordAfter(word), languages) !== undefined;
+}
+
+export function speaks({ languages }: Passage, word: Word): boolean {
+  return SPEECH.startingAt(wordAfter(word), languages) !== undefined;
 }

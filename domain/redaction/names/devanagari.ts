@@ -40,7 +40,9 @@ function isAnnounced(word: Word): boolean {
 function isNameAlone(passage: Passage, word: Word): boolean {
   if (meansNothingElse(word) && (word.entry.isListed || NAME_ENDING.test(word.key))) return true;
   if (actsLikeAPerson(passage, word)) return true;
-  const isExpected = PERSON_CUES.endingAt(wordBefore(word)) !== undefined || (word.entry.isGiven && wordAfter(word)?.key === 'को');
+  const isExpected =
+    PERSON_CUES.endingAt(wordBefore(word)) !== undefined ||
+    (word.entry.isGiven && wordAfter(word)?.key === 'को');
   return isExpected && isSubject(passage, word);
 }
 
@@ -79,9 +81,21 @@ function continuesName(name: Word[], word: Word): boolean {
   return name.length <= 2 && (endsPhrase(word) || wordAfter(word)?.entry.isSurname === true);
 }
 
+/** A form's name field is a name through to its end, even in ordinary words: छोटे लाल. */
+function nameInField(first: Word): Word[] {
+  if (!fillsNameField(first)) return [];
+  const name: Word[] = [];
+  for (let word: Word | undefined = first; word && !isFieldName(word); word = wordAfter(word)) {
+    if (word.shape !== 'devanagari' || word.entry.isFunction || word.entry.isReserved) return [];
+    if (name.push(word) > MOST_WORDS) return [];
+  }
+  return name.some(couldBeName) ? name : [];
+}
+
 /** The words of the name in Devanagari that starts at `first`, if one does. */
 export function devanagariNameAt(passage: Passage, first: Word): Word[] {
-  if (!opensName(passage, first)) return [];
+  const field = nameInField(first);
+  if (field.length > 1 || !opensName(passage, first)) return field;
   const name = [first];
   for (let word = first.next; word && name.length < MOST_WORDS; word = word.next) {
     if (!continuesName(name, word)) break;

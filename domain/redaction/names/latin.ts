@@ -14,6 +14,7 @@ import {
 } from './likeness';
 import { isAbbreviation, isLoneName } from './lone';
 import { opensNamePair } from './pairs';
+import { signedNameAt } from './signed';
 
 const MOST_WORDS = 7;
 const SHORTEST_UNLISTED_SURNAME = 5;
@@ -26,7 +27,17 @@ interface Name {
 }
 
 const lacksSurname = ({ words }: Name): boolean =>
-  words.every((word) => word.entry.isGiven || word.key.length === 1);
+  words.every((word) => word.entry.isGiven || word.key.length === 1 || isParticle(word));
+
+/** Whatever closes a form's name field with a capital is part of the name. */
+function endsNameField({ first }: Name, word: Word): boolean {
+  const next = wordAfter(word);
+  return (
+    fillsNameField(first) &&
+    couldBeName(word) &&
+    (!next || next.entry.isListed || isFieldName(next))
+  );
+}
 
 function isJoined({ previous, gap }: Word): boolean {
   return previous?.key.length === 1 ? AFTER_A_LETTER.test(gap) : gap === ' ' || gap === '-';
@@ -34,7 +45,8 @@ function isJoined({ previous, gap }: Word): boolean {
 
 function continuesInLowerCase(name: Name, word: Word): boolean {
   const { isListed, isSurname, isFunction, isReserved } = word.entry;
-  if (meansNothingElse(word) && (isSurname || (isListed && name.first.shape === 'lower'))) return true;
+  if (meansNothingElse(word) && (isSurname || (isListed && name.first.shape === 'lower')))
+    return true;
   if (name.first.shape !== 'lower' || !lacksSurname(name) || isFunction || isReserved) return false;
   const endsPhrase = wordAfter(word)?.entry.isFunction ?? true;
   if (meansNothingElse(word)) return endsPhrase && word.key.length >= SHORTEST_UNLISTED_SURNAME;
@@ -47,7 +59,7 @@ function continuesWithCapital(passage: Passage, name: Name, word: Word): boolean
   if (isListed || word.gap === '-') return true;
   if (isFieldName(word) || isMedical || DOUBTFUL_TITLES.startingAt(word)) return false;
   if (isAbbreviation(word)) return name.isAnnounced || name.first.shape === 'upper';
-  if (looksLikeName(word)) return true;
+  if (looksLikeName(word) || endsNameField(name, word)) return true;
   // An ordinary word can be a surname, as in "Anna Pepper". In German it is likelier a noun.
   return capitalsTell(passage)
     ? name.isAnnounced || lacksSurname(name)
@@ -64,9 +76,10 @@ function continuesName(passage: Passage, name: Name, word: Word): boolean {
 }
 
 /** The given name in "DUPONT, Marie". */
-function followsSurname({ first, words, isAnnounced }: Name, word: Word): boolean {
-  if (word.gap !== ', ' || words.length > 2 || !looksLikeName(word) || isFieldName(word))
-    return false;
+function followsSurname(name: Name, word: Word): boolean {
+  const { first, words, isAnnounced } = name;
+  if (word.gap !== ', ' || words.length > 2 || isFieldName(word)) return false;
+  if (!looksLikeName(word)) return !first.entry.isGiven && endsNameField(name, word);
   if (first.shape === 'upper' || fillsNameField(first)) return !AFTER_A_PERSON.startingAt(word);
   return word.entry.isGiven && !first.entry.isGiven && !isAnnounced;
 }
@@ -77,8 +90,7 @@ function opensUnannouncedName(passage: Passage, word: Word): boolean {
   return !namesACondition(passage, word) && !namesAMedicine(passage, word);
 }
 
-/** The words of the name in Latin letters that starts at `first`, if one does. */
-export function latinNameAt(passage: Passage, first: Word): Word[] {
+function nameFromItsStart(passage: Passage, first: Word): Word[] {
   const isAnnounced = isAnnouncedName(passage, first);
   if (!isAnnounced && !opensUnannouncedName(passage, first)) return [];
 
@@ -91,4 +103,11 @@ export function latinNameAt(passage: Passage, first: Word): Word[] {
     else if (!joined || !isParticle(word)) break;
   }
   return name.words.every((part) => part.shape === 'lower' && isParticle(part)) ? [] : name.words;
+}
+
+/** The words of the name in Latin letters that starts at `first`, if one does. */
+export function latinNameAt(passage: Passage, first: Word): Word[] {
+  const name = nameFromItsStart(passage, first);
+  const signed = name.length > 1 ? [] : signedNameAt(passage, first);
+  return signed.length > 0 ? signed : name;
 }

@@ -12,11 +12,15 @@ const NAME_PARTICLES = new Set(termsOf(PARTICLES));
 const BEFORE_A_MEDICINE = phrases(medical.BEFORE_A_MEDICINE);
 
 const hasConditionAfter = followedBy(
-  `(?:(?:-| and | & )[a-z]{2,20}){0,2}(?:'s|')?[ -]${anyOf(medical.AFTER_AN_EPONYM)}`,
+  `(?:(?:-| and | & )[a-z]{2,20}){0,2}(?:(?:'s|')?[ -]${anyOf(medical.AFTER_AN_EPONYM)}|-[a-z]{3,20}itis)`,
 );
 const hasConditionBefore = precededBy(
   `${anyOf(medical.BEFORE_AN_EPONYM)} (?:del? |d'|nach |n\\. )?(?:[a-z]{2,20}-){0,2}`,
 );
+
+const hasOfBefore = precededBy(" (?:de |d')");
+const hasNamedConditionAfter = followedBy(`'s? ${anyOf(medical.NAMED_CONDITIONS)}`);
+const hasNamedConditionBefore = precededBy(`${anyOf(medical.NAMED_CONDITIONS)} (?:de |d')`);
 
 export function isInitial(word: Word): boolean {
   const { shape, key, previous } = word;
@@ -29,7 +33,7 @@ export function isParticle(word: Word): boolean {
 
 /** German gives every noun a capital, so there a capital says little. */
 export function capitalsTell({ languages }: Passage): boolean {
-  return !languages.includes('de');
+  return languages[0] !== 'de';
 }
 
 /** Nothing rules it out, though it may well be an ordinary word with a capital. */
@@ -54,9 +58,14 @@ export function isEponym({ key }: Word): boolean {
 
 /** As in "Wilson's disease" and "maladie de Still". "Anna's score" is Anna's. */
 export function namesACondition({ text }: Passage, word: Word): boolean {
-  const { isGiven, isSurname, isOrdinary } = word.entry;
-  const isOwner = text[word.end] === "'" || wordBefore(word)?.key === 'de';
-  if (isOwner && isGiven && !isSurname && !isOrdinary && !isEponym(word)) return false;
+  const { isGiven, isSurname } = word.entry;
+  const isOwner = text[word.end] === "'" || hasOfBefore(text, word.start);
+  if (isOwner && isGiven && !isEponym(word)) {
+    return (
+      isSurname &&
+      (hasNamedConditionAfter(text, word.end) || hasNamedConditionBefore(text, word.start))
+    );
+  }
   return hasConditionAfter(text, word.end) || hasConditionBefore(text, word.start);
 }
 
@@ -64,7 +73,8 @@ export function namesACondition({ text }: Passage, word: Word): boolean {
 export function namesAMedicine({ text }: Passage, word: Word): boolean {
   if (hasDoseAt(text, word.end)) return true;
   const previous = wordBefore(word);
-  if (previous?.shape === 'capital' && previous.entry.isMedical && !previous.entry.isListed) return true;
+  if (previous?.shape === 'capital' && previous.entry.isMedical && !previous.entry.isListed)
+    return true;
   const isTakenSomewhere = word.entry.isGiven && word.next?.key === 'to';
   return !isTakenSomewhere && BEFORE_A_MEDICINE.endingAt(previous) !== undefined;
 }

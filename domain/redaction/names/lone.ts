@@ -8,14 +8,18 @@ import {
   type Passage,
   type Word,
 } from '../text/passage';
-import { oneOf, precededBy, termsOf } from '../text/patterns';
-import { actsLikeAPerson, followsDeterminer, isSubject } from './cues';
+import { followedBy, oneOf, precededBy, termsOf } from '../text/patterns';
+import { actsLikeAPerson, followsDeterminer, isSubject, speaks } from './cues';
 import { capitalsTell, isEponym, looksLikeName } from './likeness';
 
 /** Shorter words, and words in capitals up to this long, are mostly abbreviations. */
 const SHORT_WORD = 4;
 
 const hasSurnameEnding = precededBy(`[a-z]{3}${oneOf(termsOf(SURNAME_ENDINGS))}`);
+
+/** Signs and scales are named after people: "Wagner II", "Murphy (-)", "Fisher 3". */
+const hasGradeAfter = followedBy(':? ?(?:\\+(?! ?\\w)|\\([+-]| (?:ii|iii|iv)[abc]?\\b)');
+const hasScoreAfter = followedBy(' \\d[abc]?[.,;)](?!\\d)');
 
 export function isAbbreviation({ shape, key }: Word): boolean {
   return shape === 'upper' && key.length <= SHORT_WORD;
@@ -25,7 +29,9 @@ export function isAbbreviation({ shape, key }: Word): boolean {
 function isWordUsedAsName(passage: Passage, word: Word): boolean {
   if (word.shape === 'upper' || word.entry.isMedical || followsDeterminer(passage, word))
     return false;
-  if (opensSentence(word)) return !word.entry.isFunction && isSubject(passage, word);
+  // Spanish "Ella tiene" has a pronoun for its subject. English "Will has" can only have a name.
+  const couldBePronoun = word.entry.isFunction && passage.languages[0] !== 'en';
+  if (opensSentence(word)) return !couldBePronoun && isSubject(passage, word);
   const isInHeading = [wordBefore(word), wordAfter(word)].some(
     (neighbour) =>
       neighbour &&
@@ -41,9 +47,9 @@ function isCapitalisedName(passage: Passage, word: Word): boolean {
   if (!looksLikeName(word) || isAbbreviation(word)) return false;
   if (actsLikeAPerson(passage, word))
     return isGiven || !(isFunction || followsDeterminer(passage, word));
-  if (word.key.length < 3 || isEponym(word)) return false;
+  if (word.key.length < 3 || isEponym(word) || hasGradeAfter(passage.text, word.end)) return false;
   if (isGiven) return !isOrdinary || isWordUsedAsName(passage, word);
-  if (word.entry.isEveryday) return false;
+  if (word.entry.isEveryday || hasScoreAfter(passage.text, word.end)) return false;
   if (passage.text.startsWith("'s ", word.end)) return true;
   if (!capitalsTell(passage))
     return (
@@ -57,8 +63,9 @@ function isCapitalisedName(passage: Passage, word: Word): boolean {
 
 function isLowerCaseName(passage: Passage, word: Word): boolean {
   const { isGiven, isListed, isOrdinary, isFunction, isReserved } = word.entry;
-  if (!isListed || isFunction || isReserved) return false;
+  if (isFunction || isReserved || (isOrdinary && !isListed)) return false;
   if (isEponym(word) || followsDeterminer(passage, word)) return false;
+  if (!isListed) return word.key.length > SHORT_WORD && speaks(passage, word);
   if (actsLikeAPerson(passage, word)) return isGiven || !isOrdinary;
   return isGiven && !isOrdinary && word.key.length >= SHORT_WORD;
 }

@@ -1,13 +1,29 @@
-import { isCapitalised, opensSentence, wordBefore, type Passage, type Word } from '../text/passage';
+import { AND } from '@/data/redaction/nameCues';
+import {
+  isCapitalised,
+  wordAfter,
+  opensSentence,
+  wordBefore,
+  type Passage,
+  type Word,
+} from '../text/passage';
 import { spanOf, termsOf } from '../text/patterns';
 import type { Span } from '../types';
 import { devanagariNameAt } from './devanagari';
 import { latinNameAt } from './latin';
-import { isEponym, isParticle, namesACondition } from './likeness';
+import {
+  isEponym,
+  isParticle,
+  meansNothingElse,
+  namesACondition,
+  namesAMedicine,
+} from './likeness';
 
 /** These are read as part of the name. Longer titles stay, since they say who is meant. */
 const SHORT_TITLES = new Set(['dr', 'dra', 'mr', 'mrs', 'ms']);
 const BEFORE_A_DIAGNOSIS = new Set(termsOf('has have with hat habe an tiene tengo'));
+
+const AND_WORDS = new Set(termsOf(AND));
 
 interface Person {
   identity: string;
@@ -24,6 +40,19 @@ function namesIn(passage: Passage): Word[][] {
     word = name.at(-1) ?? word;
   }
   return names;
+}
+
+/** In "Luz y Chema", a given name vouches for the word on the other side of "and". */
+function companionsOf(passage: Passage, [word, ...rest]: Word[]): Word[] {
+  if (!word || rest.length > 0) return [];
+  return [wordBefore, wordAfter].flatMap((neighbourOf) => {
+    const link = neighbourOf(word);
+    const other = link && AND_WORDS.has(link.key) ? neighbourOf(link) : undefined;
+    if (other?.shape !== word.shape || isEponym(other) || namesAMedicine(passage, other)) return [];
+    const { isGiven, isListed, isMedical, isReserved } = other.entry;
+    if (other.shape !== 'capital') return isListed && meansNothingElse(other) ? [other] : [];
+    return meansNothingElse(other) || (isGiven && !isMedical && !isReserved) ? [other] : [];
+  });
 }
 
 /** "Lee" is the "Ann Lee" of an earlier line, and "Tom Lee" is someone else. */
@@ -60,7 +89,9 @@ function nameSpan(first: Word, last: Word, { identity }: Person): Span {
 export function findNames(passage: Passage): Span[] {
   const people = new Map<string, Person>();
   const spans: Span[] = [];
-  for (const name of namesIn(passage)) {
+  const names = namesIn(passage);
+  const companions = names.flatMap((name) => companionsOf(passage, name)).map((word) => [word]);
+  for (const name of [...names, ...companions]) {
     const [first] = name;
     if (first) spans.push(nameSpan(first, name.at(-1) ?? first, personCalled(name, people)));
   }

@@ -17,7 +17,7 @@ const WITHOUT_TRUNK_ZERO: Record<number, CountryCode[]> = {
 const GROUP = `(?:[ ./-]|\\)[ -]?| ?\\(| [/-] |[/-] )\\d{1,12}(?![\\d:]|${UNIT})`;
 const EXTENSION = '(?: ?(?:x|ext\\.? ?)\\d{1,5})?';
 const CANDIDATE = new RegExp(
-  `(?:\\(?\\+ ?\\(?|\\((?=\\d{2,5}\\))|${NUMBER_START}(?:(?<![a-z])|(?=0\d\D)))\\d{1,15}(?!\\d)(?:${GROUP}){0,7}${EXTENSION}`,
+  `(?:\\(?\\+ ?\\(?|\\((?=\\d{2,5}\\))|${NUMBER_START}(?:(?<![a-z])|(?=0\\d\\D)))\\d{1,15}(?!\\d)(?:${GROUP}){0,7}${EXTENSION}`,
   'g',
 );
 

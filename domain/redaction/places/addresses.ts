@@ -4,7 +4,7 @@ import { isCapitalised, type Passage, type Word } from '../text/passage';
 import { spanOf } from '../text/patterns';
 import { isFieldName, isFieldValue, phrases } from '../text/phrases';
 import type { Span } from '../types';
-import { firstOfAddress, isAddressNumber, lastOfAddress } from './extent';
+import { firstBeforePostcode, firstOfAddress, isAddressNumber, lastOfAddress } from './extent';
 import { numberAfter, type Stretch } from './houseNumber';
 import { nameThenStreet } from './nameThenStreet';
 import { findMarkedPostcodes, postcodeWithTown } from './postcodes';
@@ -51,7 +51,10 @@ function residence(passage: Passage, first: Word): Stretch | undefined {
 
 export function findAddresses(passage: Passage): Span[] {
   const spans = findMarkedPostcodes(passage).map((range) => spanOf('address', range));
+  const postcodeStarts = new Set(spans.map(({ start }) => start));
   for (const word of passage.words) {
+    const endsAnAddress = postcodeStarts.has(word.start) && !/^\d/.test(word.key);
+    if (endsAnAddress) spans.push(spanOf('address', firstBeforePostcode(passage, word), word));
     const filled = field(word);
     if (filled) spans.push(spanOf('address', ...filled));
     const found =

@@ -4,7 +4,7 @@ import { hasUnitAt, isQuantity } from '../numbers/quantities';
 import { isCapitalised, type Passage, type Word } from '../text/passage';
 import { anyOf, matchesOf, oneOf } from '../text/patterns';
 import type { Range } from '../types';
-import { firstOfAddress, isAddressNumber } from './extent';
+import { firstBeforePostcode, firstOfAddress, isAddressNumber } from './extent';
 import type { Stretch } from './houseNumber';
 import { COUNTRIES, TOWNS } from './towns';
 
@@ -46,10 +46,11 @@ export function postcodeWithTown(passage: Passage, code: Word): Stretch | undefi
   if (shape !== 'number' || !/^\d{4,6}$/.test(key) || isQuantity(passage.text, code))
     return undefined;
 
-  if (gap === '/') return undefined;
+  const opensPhoneNumber = next?.gap === ' ' && /^\d{5}/.test(next.key);
+  if (gap === '/' || opensPhoneNumber) return undefined;
   const placeBefore = TOWNS.endingAt(previous) ?? COUNTRIES.endingAt(previous);
   if (placeBefore && !placeBefore.entry.isMedical && key.length > 4 && BESIDE_A_TOWN.test(gap)) {
-    return [firstOfAddress(passage, placeBefore), code];
+    return [firstBeforePostcode(passage, placeBefore), code];
   }
   if (!next) return undefined;
   const hasPrefix = gap === '-' && COUNTRY_PREFIXES.has(previous?.key ?? '') && isCapitalised(next);

@@ -14,9 +14,15 @@ const DOUBTFUL_STREETS = new Set(termsOf(places.DOUBTFUL_STREET_BEFORE_NAME));
 const AFTER_AN_ABBREVIATION = /^[./]{1,2} ?$/;
 const INSIDE_A_NAME = /^[ './]{1,3}$/;
 
-/** "C/" is "calle" before a name, and "cada" before a number. */
+/** "C/" is "calle" before a name and "cada" before a number. "C/O" is "complains of". */
 function isShortCalle({ key, next }: Word): boolean {
-  return key === 'c' && next !== undefined && next.gap.startsWith('/') && next.shape !== 'number';
+  return (
+    key === 'c' &&
+    next !== undefined &&
+    next.gap.startsWith('/') &&
+    next.shape !== 'number' &&
+    next.key !== 'o'
+  );
 }
 
 /** The first word of the name, past any "de la". */

@@ -10,7 +10,14 @@ import {
   meansNothingElse,
   namesACondition,
 } from '../names/likeness';
-import { opensSentence, wordBefore, type Passage, type Word } from '../text/passage';
+import {
+  isCapitalised,
+  opensSentence,
+  wordAfter,
+  wordBefore,
+  type Passage,
+  type Word,
+} from '../text/passage';
 import { spanOf, termsOf } from '../text/patterns';
 import { isFieldName, isFieldValue, phrases } from '../text/phrases';
 import type { Span } from '../types';
@@ -23,6 +30,7 @@ const INSTITUTIONS = phrases(places.INSTITUTIONS);
 const PREPOSITIONS = new Set(termsOf(places.BEFORE_A_TOWN));
 
 const MOST_WORDS = 5;
+const BEFORE_A_PROVINCE = /^(?:, | \(| ?\/ ?)$/;
 
 function isJoined({ gap, previous }: Word): boolean {
   return /^[ '-]$/.test(gap) || (gap === '. ' && previous?.key === 'st');
@@ -73,13 +81,39 @@ function isAnnouncedTown(word: Word): boolean {
   return LABELS.endingAt(word.previous) !== undefined && isFieldValue(word) && !isFieldName(word);
 }
 
+function opensTownName(word: Word): boolean {
+  return (
+    couldBeName(word) ||
+    meansNothingElse(word) ||
+    (isCapitalised(word) && nameAfter(word).length > 0)
+  );
+}
+
+/** The last word of "Alcalá de Henares, Madrid" or "Getafe (Madrid)". */
+function withProvince(last: Word): Word {
+  const { next } = last;
+  if (!next || !BEFORE_A_PROVINCE.test(next.gap) || isFieldName(next)) return last;
+  const end = nameAfter(next).at(-1) ?? next;
+  return isCapitalised(next) && couldBeName(end) && !wordAfter(end) ? end : last;
+}
+
+/** As in a letterhead or a date line: "Hospital La Fe. Valencia." and "Lyon, le 9 décembre". */
+function standsApart(first: Word, last: Word): boolean {
+  if (wordBefore(first) || wordAfter(last) || isFieldName(last) || !first.next) return false;
+  return (
+    !first.entry.isGiven && !first.entry.isFunction && (!first.entry.isEveryday || last !== first)
+  );
+}
+
 function townName(passage: Passage, word: Word): Word[] {
   const listedEnd = TOWNS.startingAt(word);
-  if (isAnnouncedTown(word) && (listedEnd || couldBeName(word) || meansNothingElse(word))) {
-    return [word, nameAfter(word).at(-1) ?? listedEnd ?? word];
+  if (isAnnouncedTown(word) && (listedEnd || opensTownName(word))) {
+    return [word, withProvince(nameAfter(word).at(-1) ?? listedEnd ?? word)];
   }
   if (!listedEnd || word.entry.isReserved || word.entry.isMedical) return [];
-  const isPlaced = word.shape === 'capital' && PREPOSITIONS.has(wordBefore(word)?.key ?? '');
+  const isPlaced =
+    word.shape === 'capital' &&
+    (PREPOSITIONS.has(wordBefore(word)?.key ?? '') || standsApart(word, listedEnd));
   if (!isPlaced && word.shape !== 'devanagari') return [];
   return isEponym(word) || namesACondition(passage, listedEnd) ? [] : [word, listedEnd];
 }

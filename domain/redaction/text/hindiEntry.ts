@@ -3,7 +3,15 @@ import names from '@/data/redaction/lists/names.json';
 import { FUNCTION_WORDS } from './languages';
 import { termsOf } from './patterns';
 import { isDevanagari, soundOf } from './sound';
-import { cuesIn, hasMedicalEnding, MEDICAL, NEVER_NAMES, setOf, spokenIn, type Entry } from './wordLists';
+import {
+  cuesIn,
+  hasMedicalEnding,
+  MEDICAL,
+  NEVER_NAMES,
+  setOf,
+  spokenIn,
+  type Entry,
+} from './wordLists';
 import { remembering } from './remembering';
 
 const SOUNDS = {
@@ -17,13 +25,13 @@ const soundsOf = remembering((list: keyof typeof SOUNDS) => SOUNDS[list]());
 /** मन्दिर and मंदिर are one word. */
 const HALF_NASAL = /[ङञणनम]्(?=[क-घच-झट-ढत-धप-भ])/g;
 const ATTACHED_HONORIFIC = /(?<=..[^्])जी$/;
-const INFLECTION = /(?:ियां|ाएं|ें|त[ाीे]|न[ीे]|कर|े)$/;
+const INFLECTION = /(?:ियां|ा?एं|(?:ें|े|एं|ए|ूं|ऊं)ग[ाीे]|ें|ूं|ऊं|[िइ]ए|त[ाीे]|न[ीे]|कर|े|ए)$/;
 /** No name has one. */
 const PLURAL = /[ोओ]ं$/;
 
 function isOrdinaryHindi(key: string): boolean {
   const stem = key.replace(INFLECTION, '');
-  const forms = stem === key ? [key] : [key, stem, `${stem}ा`, `${stem}ी`, `${stem}ना`];
+  const forms = stem === key ? [key, `${key}ना`] : [key, stem, `${stem}ा`, `${stem}ी`, `${stem}ना`];
   return PLURAL.test(key) || forms.some((form) => spokenIn('hi').has(form));
 }
 

@@ -16,11 +16,11 @@ export const FUNCTION_WORDS: Record<SpacedLanguage, Set<string>> = {
 };
 
 export const SPACED_LANGUAGES = Object.keys(FUNCTION_WORDS) as SpacedLanguage[];
-const WORD = new RegExp(`[${LETTERS}]{2,}`, 'g');
+const WORD = new RegExp(`[${LETTERS}\\d]{2,}`, 'g');
 /** A language counts when it has this share of the leading language's votes. */
 const LEAST_SHARE = 0.3;
 
-/** The languages that a text is written in. A function word shares its vote among its languages. */
+/** A text's languages, the leading one first. A function word shares its vote among its own. */
 export function languagesOf(text: string, appLanguage: Language): Languages {
   const votes = { en: 0, fr: 0, de: 0, es: 0, hi: 0 };
   votes[appLanguage === 'zh-Hans' ? 'en' : appLanguage] = 1;
@@ -29,5 +29,7 @@ export function languagesOf(text: string, appLanguage: Language): Languages {
     for (const language of owners) votes[language] += 1 / owners.length ** 2;
   }
   const most = Math.max(...Object.values(votes));
-  return SPACED_LANGUAGES.filter((language) => votes[language] >= most * LEAST_SHARE);
+  return SPACED_LANGUAGES.filter((language) => votes[language] >= most * LEAST_SHARE).sort(
+    (a, b) => votes[b] - votes[a],
+  );
 }

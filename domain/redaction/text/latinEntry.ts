@@ -1,13 +1,24 @@
 import names from '@/data/redaction/lists/names.json';
+import { WORD_ENDINGS } from '@/data/redaction/medical';
 import { soundsLikeHindiWord } from './hindiEntry';
 import { FUNCTION_WORDS, SPACED_LANGUAGES, type Languages } from './languages';
-import { precededBy } from './patterns';
-import { cuesIn, hasMedicalEnding, MEDICAL, NEVER_NAMES, setOf, spokenIn, writtenIn, type Entry } from './wordLists';
+import { oneOf, precededBy, termsOf } from './patterns';
+import {
+  cuesIn,
+  hasMedicalEnding,
+  MEDICAL,
+  NEVER_NAMES,
+  setOf,
+  spokenIn,
+  writtenIn,
+  type Entry,
+} from './wordLists';
 
 const GIVEN_NAMES = setOf(names.familiarGiven);
 const SURNAMES = setOf(names.familiarSurnames);
 const RARE_NAMES = setOf(names.rare);
 
+const hasWordEnding = precededBy(`.{5}${oneOf(termsOf(WORD_ENDINGS))}`);
 const hasGermanNounEnding = precededBy('..(?:ung|ungen|heit|keit|ion|ionen|tat|ose|enz|ismus|ik)');
 const SHORTEST_COMPOUND_PART = 4;
 const LONGEST_COMPOUND_PART = 16;
@@ -19,6 +30,10 @@ function isGermanNoun(key: string): boolean {
     if (spokenIn('de').has(key.slice(-length))) return true;
   }
   return hasGermanNounEnding(key, key.length);
+}
+
+function isBuiltLikeAWord(key: string, languages: Languages): boolean {
+  return hasWordEnding(key, key.length) || (languages.includes('de') && isGermanNoun(key));
 }
 
 /** "Annas", but not "Eis" or "Preis". */
@@ -43,12 +58,14 @@ export function latinEntry(key: string, languages: Languages): Entry {
   const isEveryday =
     isFunction ||
     isMedical ||
-    (isFamiliar || isRareName ? sources : SPACED_LANGUAGES).some((language) => spokenIn(language).has(key)) ||
+    (isFamiliar || isRareName ? sources : SPACED_LANGUAGES).some((language) =>
+      spokenIn(language).has(key),
+    ) ||
     (languages.includes('hi') && soundsLikeHindiWord(key));
   const isOrdinary =
     isEveryday ||
     sources.some((language) => writtenIn(language).has(key)) ||
-    (languages.includes('de') && !isFamiliar && !isRareName && isGermanNoun(key));
+    (!isFamiliar && !isRareName && isBuiltLikeAWord(key, languages));
 
   const isReserved = NEVER_NAMES.has(key) || sources.some((language) => cuesIn(language).has(key));
   const isListed = isFamiliar || (isRareName && !isOrdinary);
@@ -63,4 +80,3 @@ export function latinEntry(key: string, languages: Languages): Entry {
     isListed,
   };
 }
-

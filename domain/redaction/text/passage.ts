@@ -43,7 +43,9 @@ function shapeOf(written: string, key: string): Shape {
 
 export function readPassage(cased: string, languages: Languages): Passage {
   const text = cased.toLowerCase();
-  const lookUp = remembering((key: string) => isDevanagari(key) ? devanagariEntry(key) : latinEntry(key, languages));
+  const lookUp = remembering((key: string) =>
+    isDevanagari(key) ? devanagariEntry(key) : latinEntry(key, languages),
+  );
   const words: Word[] = [];
   for (const { start, end, value: key } of matchesOf(WORD, text)) {
     const previous = words.at(-1);
