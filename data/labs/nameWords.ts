@@ -29,7 +29,7 @@ export const SYNONYMS = [
 /** These say nothing about which biomarker is meant. */
 export const FILLER_WORDS = words(
   // Small words
-  'of in or and the with de du des la le en el del im der में का की के',
+  'of in or and the with using selon de du des la le en el del im der में का की के',
   // Blood in its forms
   'serum ser plasma plas whole venous arterial capillary sanguin sanguine serique seriques',
   'plasmatique veineux vollblut venos edta naf suero serico serica sericos सीरम',

@@ -3,13 +3,14 @@
 /** A heading takes the first role that has one of its words: "Reference value" is a range. */
 export const HEADING_WORDS = {
   previous: [
-    'prev(?:ious)?|prior|(?:last|past|earlier) (?:results?|values?|test|year|visit)|histor[a-z]+',
+    'prev(?:ious)?|prior|(?:last|past|earlier) (?:results?|values?|test|year|visit)|^last$|histor[a-z]+',
+    'ultimo (?:resultado|valor)|dernier resultat',
     'anter[a-z]*|antecedents?|preceden[a-z]+|previ[oa]s?|vor(?:wert|befund|ergebnis)[a-z]*|letzter',
     '上次|前次|上年|去年|历史|既往|पिछल[ाेी]|पूर्व',
   ],
   flag: [
     '(?<!result.*)(?:flags?|status)|interpreta[a-z]+|h/l|abn|indicator|alerta?|estado|bandera',
-    'bewertung|beurteilung|tendenz|提示|标[记志识]|判[断定]|状态|^异常$|स्थिति|संकेत',
+    'bewertung|beurteilung|tendenz|提示|标[记志识]|判[断定]|状态|^异常$|高低|स्थिति|संकेत',
   ],
   low: [
     '^(?:ref\\.? |valor )?(?:low|min(?:im[a-z]+)?)|lower|inferi[a-z]+|unter[a-z ]*grenze|^von$|下限|न्यूनतम',
@@ -20,8 +21,8 @@ export const HEADING_WORDS = {
   target: ['optim[a-z]+|functional|target|goal|ideal|objecti[a-z]+|cible|ziel[a-z]*|目标|理想'],
   range: [
     '(?<!(?:in|of|within|outside)[ -])ranges?|ref(?!\\.? (?:by|no|dr|doc))|referen[cz][a-z]*',
-    'interval[a-z]*|norm[a-z]*|limit(?:e?s)?|expected|usuelles?|richtwerte?|sollwerte?',
-    '(?<!(?:dentro|fuera) del? |en )rangos?|v\\.? ?[rn]|参考|正常|范围|区间|संदर्भ|सामान्य|सीमा|रेंज',
+    'interval[a-z]*|norm[a-z]*|limit(?:e?s)?|expected|usuelles?|richtwerte?|soll[a-z]*',
+    '(?<!(?:dentro|fuera) del? |en )rangos?|v\\.? ?[rn]|参考|正常|标准值|范围|区间|संदर्भ|सामान्य|सीमा|रेंज',
   ],
   date: ['date|collected|datum|fecha|日期|时间|दिनांक|तिथि|तारीख'],
   method: ['method[a-z]*|techni[a-z]+|technology|metod[a-z]+|tecnica|verfahren|方法|仪器|विधि'],
@@ -31,15 +32,15 @@ export const HEADING_WORDS = {
     '结果|[测数验][定量]?值|परिणाम|नतीजा|मान|रिजल्ट',
   ],
   unit: [
-    'units?|uom|unites?|[a-z]*einheit(?:en)?|dim(?:ension)?|unidad(?:es)?|uds?|单位|इकाई|यूनिट|मात्रक',
+    'units?|uom|unites?|[a-z]*einheit(?:en)?|einh|u\\.m|dim(?:ension)?|unidad(?:es)?|uds?|单位|इकाई|यूनिट|मात्रक',
   ],
   specimen: ['specimen|sample|material|echantillon|muestra|标本|样本|नमूना'],
   code: ['codes?|abbr[a-z]*|loinc|kurzel|codigo|clave|代[码号]|缩写|英文|简称|编码'],
   name: [
-    'tests?|name|analy[a-z]+|investigations?|param[a-z]+|components?|(?:bio)?markers?|description',
+    'tests?|assays?|dosages?|name|analy[a-z]+|investigations?|param[a-z]+|components?|(?:bio)?markers?|description',
     'exam[a-z]*|items?|observation|libelle|untersuchung(?:en)?|bezeichnung|laborwerte?|bestimmung',
     'pruebas?|estudios?|analisis|analitos?|determinacion(?:es)?|magnitud',
-    '项目|名称|指标|जा[ँं]च|परीक्षण|टेस्ट',
+    '项目|名称|指标|分析物|जा[ँं]च|परीक्षण|टेस्ट',
   ],
   other: [
     '^(?:s[lr]?\\.? ?)?n[or]\\.?$|^#$|^lab$|site|notes?|remarks?|comments?|trend|change|delta|graph',

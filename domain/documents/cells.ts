@@ -9,7 +9,7 @@ const SUPERSCRIPT_SIZE = 0.88;
 const SUPERSCRIPT_RISE = 0.12;
 
 const POWER_BASE = /(?:10|(?<![a-z])[cmuµμ]?m)$/i;
-const FOOTNOTE_MARK = /^\(?(?:[\d, *†‡#]{1,5}|[a-z])\)?$/;
+const FOOTNOTE_MARK = /^\(?(?:(?:\d\d?|[*†‡#]|[a-z](?![a-z\d]))[, ]*){1,4}\)?$/i;
 
 /** Some reports draw bold by printing the same text several times, slightly shifted. */
 function isOverprint(box: TextBox, previous: TextBox): boolean {

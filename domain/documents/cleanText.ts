@@ -5,6 +5,9 @@ const PLAIN_ASCII = /^[ -~]*$/;
 
 /** Radicals, compatibility ideographs, ligatures and full-width forms. NFKC on all else would turn 10⁹ into 109. */
 const LOOK_ALIKES = /[\u2e80-\u2fdf\u3300-\u33ff\uf900-\ufb06\uff01-\uff5e]/g;
+/** Fonts draw these radicals and their characters with one glyph, and NFKC does not know them. */
+const RADICALS = '⺠⻁⻄⻅⻆⻉⻋⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻧⻨⻩⻬⻮⻰⻳';
+const CHARACTERS = '民虎西见角贝车长门青韦页风飞食马骨鬼鱼鸟卤麦黄齐齿龙龟';
 const INVISIBLE = /[\p{Cc}\p{Co}\u200b\ufeff]/gu;
 /** pdf.js gives a null character for a glyph to which the PDF assigns no text. */
 const NULLS_IN_WORD = /(?<=[\p{L}\p{M}])\0+|\0+(?=[\p{L}\p{M}])/gu;
@@ -17,7 +20,10 @@ export function cleanText(text: string): string {
   return spaced
     .replace(NULLS_IN_WORD, (nulls) => LOST_GLYPH.repeat(nulls.length))
     .replace(INVISIBLE, '')
-    .replace(LOOK_ALIKES, (character) => character.normalize('NFKC'))
+    .replace(
+      LOOK_ALIKES,
+      (character) => CHARACTERS[RADICALS.indexOf(character)] ?? character.normalize('NFKC'),
+    )
     .replace(SPACE_INSIDE_CHINESE, '')
     .normalize('NFC')
     .trim();

@@ -20,9 +20,11 @@ export interface SortedCells {
 const FOOTNOTE_MARKS = /^[*★☆△▲†‡• ]+|[*†‡¹²³⁰-⁹: ]+$/g;
 const PLACEHOLDER = /^(?:[-–—/.]+|n\/?a|null|none)$/i;
 const CALCULATED_NOTE = / ?\(calc\.?\)$/i;
+/** German reports write "up to 116" as "- 116". */
+const OPEN_START = /^[-–] (?=\d)/;
 const NAME_THEN_UNIT = [/^(.+?) ?[([]([^()[\]]+)[)\]]$/, /^(.+?),? (?:(?:in|en) )?(\S+)$/];
 /** Short units are also abbreviations, as in "Magnesium (Mg)", so a name gives up only these. */
-const UNMISTAKABLE_UNIT = /[/%]|^(?:f[lL]|pg|s|sec|mm|mmHg|[µμu]m?[3³])$/;
+const UNMISTAKABLE_UNIT = /[/%]|^(?:f[lL]|pg|s|sec|mm|mmHg|COI|[µμu]m?[3³])$/;
 
 function cellText(cell = ''): string {
   const text = tidy(cell);
@@ -64,7 +66,7 @@ function statedRange(row: PrintedRow, inText: RangeParts | null): RangeParts | n
 export function sortCells(row: PrintedRow): SortedCells {
   const value = splitValue(row.value);
   const printedRange = cellText(row.range);
-  const inText = splitRange(printedRange);
+  const inText = splitRange(printedRange.replace(OPEN_START, '≤'));
   // Nadilo's export states every bound that it has, so its text is not read for more.
   const range = statedRange(row, inText) ?? (row.biomarkerId === undefined ? inText : null);
   const rangeUnit = range?.unit ?? '';

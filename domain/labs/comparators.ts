@@ -15,19 +15,19 @@ const BEFORE_NUMBER: Record<Comparator, string[]> = {
   ],
   '<': [
     '<|less than|below|under',
-    'inf(?:[ée]rieure?|erior|\\.)? ?[aà]|moins de',
+    'inf(?:[ée]rieure?|erior|\\.)?(?: ?[aà])?|moins de',
     'unter|kleiner(?: als)?|meno[rs] (?:de|que|a)|小于|低于',
   ],
   '>': [
     '>|(?:greater|more) than|above|over',
-    'sup(?:[ée]rieure?|erior|\\.)? ?[aà]|plus de',
+    'sup(?:[ée]rieure?|erior|\\.)?(?: ?[aà])?|plus de',
     '[üu]ber|gr[öo](?:ß|ss)er(?: als)?|(?:mayor|m[áa]s) (?:de|que|a)|大于|高于',
   ],
 };
 
 const AFTER_NUMBER: Record<Comparator, string[]> = {
-  '<=': ['or (?:less|below|lower)|and below|तक|या कम|及?以下'],
-  '>=': ['or (?:more|above|greater|higher)|and above|या अधिक|及?以上'],
+  '<=': ['or (?:less|below|lower)|and (?:below|under)|तक|या कम|及?以下'],
+  '>=': ['or (?:more|above|greater|higher)|and (?:above|over)|या अधिक|及?以上'],
   '<': ['से (?:कम|नीचे)'],
   '>': ['से (?:अधिक|ज़्यादा|ज्यादा|ऊपर)'],
 };

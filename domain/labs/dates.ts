@@ -22,7 +22,7 @@ const DAY = String.raw`(?<day>\d\d?)`;
 const ORDINAL = String.raw`(?:st|nd|rd|th|er|º|\.)?`;
 const GAP = String.raw`[\s,/-]{0,3}(?:(?:of|del?)\s)?`;
 
-const spelling = (source: string): RegExp => new RegExp(`(?<!\\d[.,/]?)${source}(?!\\d)`, 'gi');
+const spelling = (source: string): RegExp => new RegExp(`(?<!\\d[.,/:]?)${source}(?!\\d)`, 'gi');
 
 const EITHER_ORDER = spelling(String.raw`${DAY} ?(?<mark>[-/.]) ?${MONTH} ?\k<mark> ?${YEAR}`);
 const SPELLINGS = [
@@ -106,7 +106,7 @@ const COLLECTED = [
   'collect(?:ed|ion)|coll|drawn?|sampl(?:ed|ing)|(?:sample|specimen) (?:date|taken)',
   'prelevee?s?|prelevement|recueil(?:li)?|[a-z]*(?:entnahme|abnahme)[a-z]*|(?:ent|abge)nommen',
   'toma|extraccion|recogida|recoleccion|muestreo|obtencion|fecha de (?:la )?muestra',
-  '采样|采集|采血|抽血|取样|संग्रह|एकत्र|(?:नमूना|सैंपल) (?:लेने|लिया|दिनांक|तिथि)',
+  '采样|采检|采集|采血|抽血|取样|संग्रह|एकत्र|(?:नमूना|सैंपल) (?:लेने|लिया|दिनांक|तिथि)',
 ];
 const REPORTED = [
   'report(?:ed|ing)?|received|registered|printed|issued|released|resulted|ordered|generated|entered',
@@ -119,9 +119,10 @@ const BIRTH = [
   'birth(?:date|day)?|born|d\\.?o\\.?b|naissance|ne(?:e|\\(e\\))? le',
   'geb(?:oren|urtsdatum|urtstag)?|nacimiento|nac|出生|生日|जन्म',
 ];
+export const DATE_LABELS = [COLLECTED, REPORTED, BIRTH];
 const ROLES: DateRole[] = ['collected', 'reported', 'birth'];
 const ROLE_LABEL = anyWord(
-  [COLLECTED, REPORTED, BIRTH].map((labels) => `(${labels.join('|')})`),
+  DATE_LABELS.map((labels) => `(${labels.join('|')})`),
   'g',
 );
 

@@ -12,7 +12,7 @@ const NORMAL = anyWord(
 
 const ABNORMAL = anyWord([
   'high|low|borderline|elevated|near|above|risk|abnormal|critical|positi[a-z]+|equivocal',
-  '(?:pre)?diabet[a-z]+|(?:deficien|insuff?i[cs]|toxi)[a-z]+',
+  '(?:pre)?diabet[a-z]+|(?:defi[cz]i|insuff?i[cs]|toxi)[a-z]+',
   'elevee?|limite|risque|carence|erhoht|grenzwertig|mangel|risiko|alto|bajo|elevado|riesgo',
   '升高|偏高|偏低|边缘|不足|缺乏|阳性|उच्च|कमी|असामान्य|अपर्याप्त',
 ]);

@@ -1,3 +1,5 @@
+import { TRADITIONAL_PAIRS } from '@/data/labs/traditionalCharacters';
+
 const DEVANAGARI_ZERO = 0x966;
 const FULL_WIDTH_ZERO = 0xff10;
 const NOT_ASCII = /[^ -~]/;
@@ -5,6 +7,8 @@ const INVISIBLE = /[\0\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 /** NFKC would turn 10⁹ into 109, so raised digits are kept from it, and so is the micro sign. */
 const NORMALISABLE = /[^ -~¹²³⁰-⁹µ]+/g;
 const ACCENTS = /[\u0300-\u036f\u093c]/g;
+const SIMPLIFIED = new Map(TRADITIONAL_PAIRS.map((pair) => [pair.charAt(0), pair.charAt(1)]));
+const TRADITIONAL = new RegExp(`[${[...SIMPLIFIED.keys()].join('')}]`, 'g');
 
 /** Keeps the text's length, so that offsets into it stay valid. */
 export function withAsciiDigits(text: string): string {
@@ -23,11 +27,16 @@ export function tidy(text: string): string {
   return plain.replace(/\s+/g, ' ').trim();
 }
 
-/** For comparing: tidy, in lower case and without accents. */
+/** For comparing: tidy, in lower case, without accents and in simplified Chinese. */
 export function fold(text: string): string {
   const tidied = tidy(text);
   if (!NOT_ASCII.test(tidied)) return tidied.toLowerCase();
-  return tidied.normalize('NFKD').replace(ACCENTS, '').toLowerCase().replace(/ß/g, 'ss');
+  return tidied
+    .normalize('NFKD')
+    .replace(ACCENTS, '')
+    .toLowerCase()
+    .replace(/ß/g, 'ss')
+    .replace(TRADITIONAL, (character) => SIMPLIFIED.get(character) ?? character);
 }
 
 const CHINESE_RUN = '[\\u3400-\\u9fff]+';

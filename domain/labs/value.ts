@@ -13,12 +13,15 @@ export interface ValueParts {
 }
 
 const HIGH_MARK = wholeText([
-  'hh?|hi|high|[↑▲⬆]+|\\++|elevee?|haute?|hoch|erhoht|alt[oa]|偏?高|उच्च|अधिक',
+  'hh?|hi|(?:very|critical)?high|above(?:range|normal)|升高|[↑▲⬆]+|\\++|elevee?|haute?|hoch|erhoht|alt[oa]|偏?高|उच्च|अधिक',
 ]);
 const LOW_MARK = wholeText([
-  'll?|lo|low|[↓▼⬇]+|bas(?:se)?|niedrig|erniedrigt|baj[oa]|偏?低|निम्न|कम',
+  'll?|lo|(?:very|critical)?low|below(?:range|normal)|降低|[↓▼⬇]+|bas(?:se)?|niedrig|erniedrigt|baj[oa]|偏?低|निम्न|कम',
 ]);
-const OTHER_MARK = wholeText(['[nab]|-+|(?:ab|a)?normale?|critical|borderline|正常|异常|अ?सामान्य']);
+const OTHER_MARK = wholeText([
+  '[nab]|-+|(?:ab|a)?normale?|critical|borderline|正常|异常|अ?सामान्य',
+  '(?:in|within|outof)range',
+]);
 const FOOTNOTES = /[*!#†‡¹²³⁰-⁹]/g;
 const BRACKETED_FOOTNOTE = /^[([]\d[)\]]$/;
 
@@ -43,7 +46,7 @@ const TEXT_RESULT = wholeText([
 ]);
 
 const VALUE = new RegExp(`^(\\S{1,4}? ?)??(${LEADING_COMPARATOR})? ?(${NUMBER})(.*)$`, 'i');
-const MARK_SYMBOLS = /([↑↓▲▼⬆⬇]+|[*!]+$)/g;
+const MARK_SYMBOLS = /([↑↓▲▼⬆⬇]+|[*!+]+$|偏?[高低]$|\([HL]\)$|(?<=%|\/[dm]?[lL])[HL]$)/g;
 const MAX_VALUE_LENGTH = 80;
 
 const bareMark = (cell: string): string =>

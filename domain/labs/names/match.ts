@@ -73,11 +73,14 @@ function matchWhole(name: string): Entry[] {
   );
 }
 
+/** The words that would make a known name another test, such as "free". */
+export function qualifiersIn(text: string): string[] {
+  return tellingWords(text).filter((word) => QUALIFYING_WORDS.has(word) || SMALL_NUMBER.test(word));
+}
+
 /** "ALT (liver enzyme)": one part is known, and nothing in the rest makes it another test. */
 function matchPart(name: string, prefix: string): Entry[] {
-  const qualifiers = tellingWords(name).filter(
-    (word) => QUALIFYING_WORDS.has(word) || SMALL_NUMBER.test(word),
-  );
+  const qualifiers = qualifiersIn(name);
   const parts = tidy(name).split(PART_BREAK);
   const matches = parts.map((part) => matchWhole(prefix + part)).find((found) => found.length > 0);
   return (matches ?? []).filter((entry) => qualifiers.every((word) => entry.vocabulary.has(word)));

@@ -16,6 +16,11 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/^sr?[.-] ?(?=[a-z]{3})|\bi\. ?[sp]\b/g, ' '],
   // Spain's prefixes for serum, blood and plasma: "Srm-Glucosa".
   [/^(?:srm|san|pla) ?[-—]/, ' '],
+  // The kind of quantity after an IUPAC name: "Glucosa; c.sust.".
+  [/; ?c\. ?(?:sust|subst|masa|cat|num)\b.*/, ' '],
+  // An assay's generation: "TSH 3ème génération".
+  [/\b[23](?:nd|rd|e|eme|a|\.)? genera[tc]ion/, ' '],
+  [/(?:per )?1[.,]73 ?(?:m2|square met[a-z]+)/, ' '],
   [anyWord(URINE_WORDS, 'g'), ' urine '],
   // "H.D.L."
   [/\b([a-z])\.(?=[a-z]\b)/g, '$1'],

@@ -4,6 +4,9 @@ import { printedDates, type PrintedDate } from './printedDates';
 /** A date that is not the collection date is only a guess. One with an unknown label is not even that. */
 const BEST_FIRST = ['collected', 'reported', 'plain'] as const;
 
+/** Labels beside a date's own may wrap, which puts lines between it and the date. */
+const LINES_TO_LABEL = 3;
+
 type DatesByLine = Map<Line, PrintedDate[]>;
 
 /**
@@ -35,7 +38,9 @@ export function collectionDates(pages: Page[], resultLines: Set<Line>): Map<Line
   const printed: DatesByLine = new Map();
   for (const { lines } of pages) {
     lines.forEach((line, index) => {
-      if (!resultLines.has(line)) printed.set(line, printedDates(line, lines[index - 1]));
+      if (resultLines.has(line)) return;
+      const nearby = lines.slice(Math.max(0, index - LINES_TO_LABEL), index + 2);
+      printed.set(line, printedDates(line, nearby));
     });
   }
   const all = [...printed.values()].flat();

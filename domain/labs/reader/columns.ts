@@ -1,6 +1,7 @@
 import type { Cell } from '@/domain/documents/types';
 import { dateRole, findDates } from '../dates';
-import type { Column, Role } from './types';
+import { settleByContents } from './columnContents';
+import type { Column, Role, Strip } from './types';
 import { headingRole } from './words';
 
 export const AFTER_VALUE: Role[] = ['unit', 'range', 'low', 'high', 'target', 'previous'];
@@ -27,7 +28,8 @@ function roleInContext({ role, date }: Column, index: number, columns: Column[])
   if (
     (role === 'date' || role === 'unknown') &&
     columns[index - 1]?.role === 'previous' &&
-    has(columns.slice(0, index), 'value')
+    has(columns.slice(0, index), 'value') &&
+    !has(columns.slice(index), 'value')
   ) {
     return 'previous';
   }
@@ -56,11 +58,11 @@ function withNameColumn(columns: Column[]): Column[] {
   return [{ role: 'name', left: 0, right: first.left / 2 }, ...columns];
 }
 
-export function toColumns(headings: Cell[]): Column[] {
+export function toColumns(headings: Cell[], body: Strip[]): Column[] {
   const columns = headings.map(toColumn);
   const settled = columns.map((column, index) => ({
     ...column,
     role: roleInContext(column, index, columns),
   }));
-  return withNameColumn(withValueColumn(settled));
+  return withNameColumn(withValueColumn(settleByContents(settled, body)));
 }

@@ -1,43 +1,20 @@
-import { joinCells } from '@/domain/documents/cells';
-import type { Cell } from '@/domain/documents/types';
 import { isUnit, looksLikeUnit } from '../units/recognise';
 import { isTextResult } from '../value';
 import { couldBeRange, couldBeValue, DIGIT, isFigure, unitInside } from './kinds';
 import type { PrintedDate } from './printedDates';
 import type { Band, PlacedField, Role, Value } from './types';
-import { hasLetter, headingRole, isBandLabel, isKnown } from './words';
+import { hasLetter, isRangeLabel } from './words';
 
-const NAMING_ROLES: Role[] = ['name', 'code', 'unknown'];
 /** A range under one of these has only strayed from its own column. */
 const BESIDE_RANGE: Role[] = ['value', 'unit', 'flag'];
 const WITHOUT_MARKS: Role[] = ['code', 'other', 'specimen', 'method'];
 
-/** "Mg" and "pH" have the form of units. */
-const couldName = (kind: string, text: string): boolean =>
-  kind === 'text' ? hasLetter(text) : isKnown(text);
-
-/** A name may share its line with an abbreviation, a code or a group. The catalogue picks among them. */
-export function nameIn(fields: PlacedField[]): Cell | null {
-  const [first] = fields;
-  // The end of a wrapped name may be only its unit.
-  if (fields.length === 1 && first?.role === 'name') return first;
-  const valueLeft =
-    fields.find((field) => field.role === 'value' && isFigure(field))?.left ?? Infinity;
-  const words = fields.filter(
-    ({ role, kind, text, left }) =>
-      left < valueLeft &&
-      (NAMING_ROLES.includes(role)
-        ? couldName(kind, text)
-        : kind === 'text' && left === first?.left && isKnown(text)),
-  );
-  if (words.length < 2) return words[0] ?? null;
-  const inColumn = words.filter(({ role }) => role === 'name');
-  const likeliest = joinCells(inColumn.length > 0 ? inColumn : words);
-  return [likeliest, joinCells(words), ...words].find(({ text }) => isKnown(text)) ?? likeliest;
-}
-
 export function unitIn(fields: PlacedField[]): string {
-  const inColumn = fields.filter(({ role, kind }) => role === 'unit' && kind !== 'mark');
+  const start = fields.findIndex(({ role }) => role === 'unit');
+  const end = fields.findIndex(({ role }, index) => index > start && role !== 'unit');
+  const inColumn = fields
+    .slice(0, end === -1 ? undefined : end)
+    .filter(({ role, kind }) => role === 'unit' && kind !== 'mark');
   const whole = inColumn.map(({ text }) => text).join(' ');
   return isUnit(whole) ? whole : (fields.find(({ kind }) => kind === 'unit')?.text ?? whole);
 }
@@ -67,17 +44,17 @@ function isBand(field: PlacedField): boolean {
   return kind === 'range' && (BESIDE_RANGE.includes(role) || hasLetter(text));
 }
 
-const isRangeLabel = (field: PlacedField): boolean =>
-  !isFigure(field) &&
-  field.kind !== 'unit' &&
-  (isBandLabel(field.text) || headingRole(field.text) === 'range');
+const isLabel = (field: PlacedField): boolean =>
+  !isFigure(field) && field.kind !== 'unit' && isRangeLabel(field.text);
 
 export function bandsIn(fields: PlacedField[]): Band[] {
   const all = fields.filter(isBand);
   const inColumn = all.filter(({ role }) => role === 'range');
   return (inColumn.length > 0 ? inColumn : all).map((field) => {
     const before = fields[fields.indexOf(field) - 1];
-    return { ...field, label: before && isRangeLabel(before) ? before.text : '' };
+    const isOpen = field.kind === 'number' && before?.text === '-' && before.role === 'range';
+    const text = isOpen ? `- ${field.text}` : field.text;
+    return { ...field, text, label: before && isLabel(before) ? before.text : '' };
   });
 }
 

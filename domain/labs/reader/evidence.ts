@@ -3,11 +3,14 @@ import { sortCells } from '../cells';
 import { identify } from '../identity';
 import { isNoResult, isPaperwork, isVitalSign } from '../notResults';
 import { isUnit } from '../units/recognise';
+import { couldBeRange, DIGIT } from './kinds';
 import type { Result } from './results';
+import type { Entry } from './types';
 import { isBandLabel, isKnown } from './words';
 
 /** A doubtful row counts when a sure one lies within this many text heights, in the same column. */
 const NEIGHBOURHOOD = 12;
+const MIN_SCALE_STEPS = 4;
 const MAX_WORDED_VALUE_LENGTH = 24;
 
 /** What speaks for a line being a lab result. */
@@ -44,8 +47,11 @@ function judgeNumber({ value }: Result, { known, fits, unit, range, headed }: Ev
 
 /** Tables of targets and grades are full of limits, with a known name beside some of them. */
 function judgeLimit({ row, value }: Result, { known, unit, range, headed }: Evidence): Verdict {
-  const figures = row.main.values.filter(({ date }) => !date).length + row.main.bands.length;
+  const figures = [...row.main.values.filter(({ date }) => !date), ...row.main.bands].filter(
+    couldBeRange,
+  ).length;
   if (figures > 2 || row.main.rangeCount > 1 || isBandLabel(row.name)) return 'no';
+  if (value.runsOn && !known && row.main.bands.length === 0) return 'no';
   if (unit && range) return 'sure';
   if (value.runsOn) return 'no';
   if (headed && unit) return known ? 'sure' : 'possible';
@@ -56,12 +62,25 @@ function judgeWords({ row, value }: Result, { known, unit, range, headed }: Evid
   if (value.text.length > MAX_WORDED_VALUE_LENGTH || isBandLabel(row.name)) return 'no';
   if (value.kind === 'finding') return known || range || headed ? 'sure' : 'possible';
   if (value.kind === 'range' && row.main.bands.length > 1) return 'no';
-  return known || (unit && range) ? 'possible' : 'no';
+  const isGarbledNumber = DIGIT.test(value.text) && !value.text.includes(' ');
+  const clues = [
+    known,
+    unit && row.main.unit !== '',
+    range && row.main.bands.length > 0,
+    known && isGarbledNumber,
+  ];
+  return clues.filter(Boolean).length > 1 ? 'possible' : 'no';
+}
+
+/** "HbA1c (%) | 6 | 7 | 8 | 9" is a line of a conversion table. */
+function isScale({ values, bands }: Entry): boolean {
+  const figures = [...values.filter(({ date }) => !date), ...bands];
+  return figures.length >= MIN_SCALE_STEPS && figures.every(({ kind }) => kind === 'number');
 }
 
 function judge(result: Result): Verdict {
   const { row, value } = result;
-  if (isPaperwork(row.name) || isVitalSign(row.name)) return 'no';
+  if (isPaperwork(row.name) || isVitalSign(row.name) || isScale(row.main)) return 'no';
   if (value.kind === 'number') return judgeNumber(result, evidenceFor(result));
   if (value.kind === 'limit') return judgeLimit(result, evidenceFor(result));
   return isNoResult(value.text) ? 'no' : judgeWords(result, evidenceFor(result));

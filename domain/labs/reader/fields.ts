@@ -1,6 +1,6 @@
 import { joinCells } from '@/domain/documents/cells';
 import type { Cell, Line } from '@/domain/documents/types';
-import { kindOf } from './kinds';
+import { couldBeRange, couldBeValue, kindOf } from './kinds';
 import { splitCell, type Piece } from './splitCell';
 import type { Field } from './types';
 import { isKnown } from './words';
@@ -9,7 +9,7 @@ import { isKnown } from './words';
 const SEPARATOR = /[|│¦]|(?:\. ?){4,}|(?<!\d ?)(?:\.{2,3}|…+)|…{2,}|[_·]{3,}|[-=]{4,}/;
 const LOOSE_PUNCTUATION = /^(?:[\s:•·►]|- (?=\D))+|[\s:]+$/g;
 /** A second unit's range that wraps onto the next line: "3.5 à 8.0 mmol/L (0.21 à". */
-const UNFINISHED_ASIDE = /(?<=^\d.*) \(\d[^)]*$/;
+const UNFINISHED_ASIDE = /(?<=^[\d.,]+ .*) \(\d[^)]*$/;
 
 const LOOSE_END = /(?:^|\s|\d)(?:[-–~à]|[<>≤≥]=?|to|bis|hasta|a)$/;
 const LOOSE_START = /^(?:[-–~à]|to|bis|a)(?: |$)/;
@@ -51,7 +51,8 @@ function joinedBand(parts: Field[], line: Field[]): Field | null {
   );
   const hasRange = line.some((field) => field.kind === 'range');
   const isBand =
-    kind === 'limit' || (kind === 'range' && !hasRange && (leavesValue || parts[0] === line[0]));
+    (kind === 'limit' && parts[0]?.kind !== 'limit') ||
+    (kind === 'range' && !hasRange && (leavesValue || parts[0] === line[0]));
   return isBand ? { ...joined, kind, runsOn: false } : null;
 }
 
@@ -70,12 +71,22 @@ function joinBands(line: Field[]): Field[] {
   return fields;
 }
 
+/** Whether a number comes with a unit such as "mg/dL" or "%". A unit in brackets is the name's. */
+export function hasMeasure(pieces: Piece[]): boolean {
+  return pieces.some((piece, index) => {
+    const next = pieces[index + 1];
+    const unit = next?.kind === 'unit' && !next.text.startsWith('(') ? next.text : '';
+    return couldBeValue(piece) && /^[^(]*[/%]/.test(piece.text + unit);
+  });
+}
+
 /** In "CA 125" and "Glucose 2 h" the figure belongs to the name. */
 function isWholeName(field: Field, pieces: Piece[], following: Field[]): boolean {
-  if (pieces.length > 2 || pieces[0]?.kind !== 'text') return false;
-  const next = following.find(({ kind }) => kind !== 'text' && kind !== 'mark');
+  if (pieces[0]?.kind !== 'text' || (pieces.length > 2 && hasMeasure(pieces))) return false;
+  const [next, ...rest] = following.filter(({ kind }) => kind !== 'text' && kind !== 'mark');
   return (
     next?.kind === 'number' ||
+    (next?.kind === 'limit' && rest.some(couldBeRange)) ||
     (/\d$/.test(field.text) && !isKnown(pieces[0].text) && isKnown(field.text))
   );
 }
@@ -85,8 +96,8 @@ export function toFields(line: Line): Field[] {
   const fields = joinBands(line.cells.flatMap(splitAtSeparators));
   return fields.flatMap((field, index) => {
     const pieces = field.kind === 'text' ? splitCell(field.text) : null;
-    return !pieces || isWholeName(field, pieces, fields.slice(index + 1))
-      ? field
-      : spread(field, pieces);
+    if (!pieces || isWholeName(field, pieces, fields.slice(index + 1))) return field;
+    const parts = spread(field, pieces);
+    return parts.length > 1 ? parts.map((part) => ({ ...part, partOf: field })) : parts;
   });
 }

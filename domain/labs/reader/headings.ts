@@ -29,10 +29,21 @@ function isAnswer(field: Field, before?: Field): boolean {
   return headingRole(before.text) === 'date' || dateRole(before.text) !== null;
 }
 
-function couldBeHeading({ fields }: Strip): boolean {
-  if (fields.some(({ kind }) => kind === 'number' || kind === 'limit' || kind === 'range')) {
-    return false;
-  }
+const hasFigures = ({ fields }: Strip): boolean =>
+  fields.some(({ kind }) => kind === 'number' || kind === 'limit' || kind === 'range');
+
+/** "Date | 17/10/25 | 21/04/26" heads a column for each day. */
+function listsDays({ fields: [label, ...rest] }: Strip): boolean {
+  if (rest[0]?.kind !== 'date' || rest[1]?.kind !== 'date' || !label) return false;
+  return (
+    dateRole(label.text) === 'collected' ||
+    (headingRole(label.text) === 'date' && !dateRole(label.text))
+  );
+}
+
+function couldBeHeading(strip: Strip): boolean {
+  const { fields, line } = strip;
+  if (hasFigures(strip) || line.cells.some(({ text }) => text.startsWith(':'))) return false;
   const understood = fields.filter((field) => roleOf(field) !== 'unknown');
   if (understood.length * 2 < fields.length) return false;
   return !fields.some((field, index) => isAnswer(field, fields[index - 1]));
@@ -47,7 +58,7 @@ function continuesHeading(above: Strip, strip: Strip): boolean {
   if (!only || second || above.fields.length === 1) return true;
   return (
     only.kind === 'date' ||
-    above.fields.slice(1).some((field) => overlaps(field, only)) ||
+    above.fields.findIndex((field) => overlaps(field, only)) > 0 ||
     spacing(above.line, strip.line) < 1
   );
 }
@@ -56,7 +67,10 @@ function headingLines(strips: Strip[], start: number): Strip[] {
   const lines: Strip[] = [];
   for (const strip of strips.slice(start, start + MAX_LINES)) {
     const above = lines.at(-1);
-    if (!couldBeHeading(strip) || (above && !continuesHeading(above, strip))) break;
+    // Lines that reach into each other are one row of cells, whatever their words.
+    const isWrapped = above && spacing(above.line, strip.line) < 1 && !hasFigures(strip);
+    if (!isWrapped && !couldBeHeading(strip)) break;
+    if (above && !continuesHeading(above, strip)) break;
     lines.push(strip);
   }
   return lines;
@@ -70,7 +84,7 @@ function startsWithTitle([first, second]: Strip[]): boolean {
 }
 
 /** Puts the words of an upper line before those that stand under them. */
-function stack(upper: Cell[], lower: Cell[]): Cell[] {
+export function stack(upper: Cell[], lower: Cell[]): Cell[] {
   const stacked = lower.map((cell) => {
     const above = upper.filter((other) => overlaps(cell, other));
     return { ...cell, text: [...above, cell].map(({ text }) => text).join(' ') };
@@ -81,8 +95,15 @@ function stack(upper: Cell[], lower: Cell[]): Cell[] {
 
 /** The column headings that start at a line, if any do. */
 export function headingAt(strips: Strip[], start: number): Heading | null {
+  const first = strips[start];
+  if (first && listsDays(first)) return { cells: first.fields.slice(1), lineCount: 1 };
+
   const lines = headingLines(strips, start);
-  if (lines.every(({ fields }) => fields.length < 2) || startsWithTitle(lines)) return null;
+  const isAcross = lines.some(({ fields, line }, index) => {
+    const next = lines[index + 1];
+    return fields.length > 1 || (next !== undefined && spacing(line, next.line) < 1);
+  });
+  if (!isAcross || startsWithTitle(lines)) return null;
   // "Normal" alone is more often a finding than a heading.
   const roles = lines.flatMap(({ fields }) =>
     fields.filter(({ kind }) => kind !== 'mark').map(roleOf),

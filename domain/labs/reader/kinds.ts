@@ -9,7 +9,10 @@ export const DIGIT = /[\d०-९]/;
 
 const PLAIN_NUMBER = /^\d+(?:[.,]\d+)?$/;
 const PLAIN_RANGE = /^\d+(?:[.,]\d+)? ?[-–~] ?\d+(?:[.,]\d+)?$/;
-const TIME_OF_DAY = /^[\s,()à@-]*(?:\d\d?[:h]\d\d(?::\d\d)? ?(?:[ap]m)?)?\)?$/i;
+const TIME_OF_DAY = /^[\s,()à@-]*(?:\d\d?[:h]\d\d(?::\d\d)? ?(?:[ap]m)?(?: ?[a-z]{1,4}\.?)?)?\)?$/i;
+/** "2 hours" and "24 h" tell how a sample was taken. No result is given in hours. */
+export const HOURS =
+  /\b(?:[1-3]|12|24) ?(?:h|[hH](?:rs?|ours?|eures?|oras?|RS?|OURS?|ORAS?)|Std)\b/;
 const MAX_WORDS_LENGTH = 30;
 const MAX_FIGURES_LENGTH = 70;
 
@@ -32,7 +35,8 @@ function kindOfWords(text: string): Kind {
 }
 
 function kindOfFigures(text: string): Kind {
-  if (text.length > MAX_FIGURES_LENGTH) return 'text';
+  if (text.length > MAX_FIGURES_LENGTH || HOURS.exec(text)?.[0] === unbracketed(text))
+    return 'text';
   if (PLAIN_RANGE.test(text)) return 'range';
   if (isUnit(text)) return 'unit';
   const value = splitValue(unbracketed(text));

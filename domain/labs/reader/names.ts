@@ -1,6 +1,7 @@
 import { spacing } from '@/domain/documents/spans';
+import { withCode } from './nameOnLine';
 import type { Entry, NamedRow, Row } from './types';
-import { couldBeName, isKnown } from './words';
+import { couldBeName, isKnown, isRangeLabel } from './words';
 import { continuesAbove, continuesBelow, joinLines, type Setting } from './wrapping';
 
 /** In text heights. */
@@ -39,6 +40,7 @@ function nameRow(row: Row, betweenRows: number): NamedRow {
   const entries = entriesOf(row);
   const naming = namingEntry(row);
   const kept = new Set([naming, row.main]);
+  const lacksRange = row.main.bands.length === 0;
   let name = nameOf(naming);
 
   const settingOf = (a: Entry, b: Entry): Setting => ({
@@ -58,7 +60,8 @@ function nameRow(row: Row, betweenRows: number): NamedRow {
         entry.name !== null && spacing(lastNamed.line, entry.line) <= MAX_WRAP_SPACING;
       const longer = isClose ? longerName(nameOf(entry), settingOf(lastNamed, entry)) : null;
       const isOther =
-        spacing(last.line, entry.line) > MAX_ROW_SPACING || couldBeName(nameOf(entry));
+        spacing(last.line, entry.line) > MAX_ROW_SPACING ||
+        (couldBeName(nameOf(entry)) && !(lacksRange && isRangeLabel(nameOf(entry))));
       if (!longer && isOther && index > outwards.indexOf(row.main)) return;
       if (longer) [name, lastNamed] = [longer, entry];
       if (longer || hasFigures(entry)) kept.add(entry);
@@ -80,9 +83,9 @@ function nameRow(row: Row, betweenRows: number): NamedRow {
 /** Puts wrapped names together, and lets go of the lines that add nothing to their row. */
 export function nameRows(rows: Row[]): NamedRow[] {
   const betweenRows = rowSpacing(rows);
-  return rows.map((row) =>
-    row.above.length + row.below.length > 0
-      ? nameRow(row, betweenRows)
-      : { ...row, name: nameOf(row.main) },
-  );
+  return rows.map((row) => {
+    const isAlone = row.above.length + row.below.length === 0;
+    const named = isAlone ? { ...row, name: nameOf(row.main) } : nameRow(row, betweenRows);
+    return { ...named, name: withCode(named.name, row.main.code) };
+  });
 }

@@ -4,6 +4,7 @@ import type { Field, PlacedField, Role } from './types';
 import { hasLetter, isKnown } from './words';
 
 const MAX_UNIT_LENGTH = 12;
+const ROW_NUMBER = /^\d\d?$/;
 
 /** "Mg" and "pH" have the form of units. */
 const isWords = ({ kind, text }: Field): boolean =>
@@ -12,6 +13,9 @@ const isWords = ({ kind, text }: Field): boolean =>
 /** A row number or a test's code can come before the name. */
 function nameStart(fields: Field[]): number {
   const start = fields.findIndex(isWords);
+  // A name that wraps around its line leaves the row's number next to the value.
+  const [first, second, third] = fields;
+  if (ROW_NUMBER.test(first?.text ?? '') && second?.kind === 'number' && third) return 1;
   return start > 0 &&
     fields.slice(start).some(couldBeValue) &&
     /^[\d.)-]+$/.test(fields[0]?.text ?? '')

@@ -69,6 +69,7 @@ export function placeUnderHeadings({ fields, line }: Strip, columns: Column[]): 
   return fields.map((field, index) => ({
     ...field,
     role: chosen[index]?.role ?? 'unknown',
+    column: chosen[index],
     date: chosen[index]?.date,
   }));
 }

@@ -4,21 +4,24 @@ import { toCandidates } from '../candidates';
 import { inferDayOrder, readDate } from '../dates';
 import { memoise } from '../memoise';
 import type { LabCandidate, PrintedRow } from '../types';
+import { splitValue } from '../value';
 import { collectionDates } from './collectionDates';
 import { toEntries } from './entries';
 import { keepLabResults } from './evidence';
+import { listedResults } from './lists';
 import { isMarked } from './misreads';
 import { entriesOf, nameRows } from './names';
 import { toPrintedRow } from './printedRow';
 import { repairPage } from './repair';
 import { dateOfResult, isEarlierResult } from './resultDates';
-import { toResults, type Result } from './results';
+import { biomarkerOf, toResults, type Result } from './results';
+import { readRowPerDay } from './rowPerDay';
 import { toRows } from './rows';
 import { sectionsOf } from './sections';
 import { patientSex, type Sex } from './sex';
 import { splitSideBySide } from './sideBySide';
 import { toTables } from './tables';
-import type { Column, Table } from './types';
+import type { Column, NamedRow, Table } from './types';
 
 interface Report {
   candidates: LabCandidate[];
@@ -31,9 +34,14 @@ interface Found {
   page: Page;
 }
 
-function readTable(table: Table, sex: Sex | null): Result[] {
-  const rows = nameRows(toRows(toEntries(table)));
-  return keepLabResults(rows.flatMap((row) => toResults(row, sex)));
+/** A table's rows, in groups that are laid out alike. */
+function rowGroups(table: Table): NamedRow[][] {
+  const byDay = readRowPerDay(table.strips);
+  const listed = table.strips.flatMap(({ line }) => listedResults(line));
+  const taken = new Set([...byDay.map(({ main }) => main), ...listed].map(({ line }) => line));
+  const rest = { ...table, strips: table.strips.filter(({ line }) => !taken.has(line)) };
+  const tables = [...splitSideBySide(rest), { columns: [], strips: listed }];
+  return [...tables.map((part) => nameRows(toRows(toEntries(part)))), byDay];
 }
 
 function findResults(pages: Page[]): Found[] {
@@ -44,10 +52,23 @@ function findResults(pages: Page[]): Found[] {
     const tables = toTables(page.lines, page.recognised ? [] : columns);
     columns = page.recognised ? [] : (tables.at(-1)?.columns ?? []);
     return tables
-      .flatMap(splitSideBySide)
-      .flatMap((table) => readTable(table, sex))
+      .flatMap(rowGroups)
+      .flatMap((rows) => keepLabResults(rows.flatMap((row) => toResults(row, sex))))
       .map((result) => ({ result, page }));
   });
+}
+
+const isInSentence = ({ result: { row, value } }: Found): boolean =>
+  value.runsOn && row.main.line.cells.length === 1;
+
+const keyOf = ({ result }: Found): string =>
+  `${biomarkerOf(result) ?? result.row.name} ${splitValue(result.value.text)?.number}`;
+
+/** A summary in sentences repeats results that the report's tables give. */
+function withoutMentions(found: Found[]): Found[] {
+  if (!found.some(isInSentence)) return found;
+  const tabled = new Set(found.filter((one) => !isInSentence(one)).map(keyOf));
+  return found.filter((one) => !isInSentence(one) || !tabled.has(keyOf(one)));
 }
 
 /** Adds what the rest of the document says about each result: its date and its specimen. */
@@ -86,7 +107,7 @@ export function readReport(document: Page[]): Report {
   );
   const holdsResult = pages.flatMap((page) => page.lines).map((line) => resultLines.has(line));
   return {
-    candidates: toCandidates(toPrintedRows(found, pages, resultLines)),
+    candidates: toCandidates(toPrintedRows(withoutMentions(found), pages, resultLines)),
     // The repairs assume lab vocabulary, so the other lines go back as they came.
     otherLines: document.flatMap((page) => page.lines).filter((_, index) => !holdsResult[index]),
   };

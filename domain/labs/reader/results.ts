@@ -2,7 +2,7 @@ import { isAligned } from '@/domain/documents/spans';
 import { splitName } from '../cells';
 import { identify } from '../identity';
 import { parseNumber } from '../numbers';
-import { numbersOf, splitRange } from '../range';
+import { looksLikeRange, numbersOf, splitRange } from '../range';
 import { isUnit } from '../units/recognise';
 import { splitValue } from '../value';
 import { entriesOf } from './names';
@@ -20,7 +20,9 @@ export interface Result {
 
 const labelled = ({ label, text }: Band): string => `${label} ${text}`.trim();
 const isLabelled = (band: Band): boolean =>
-  band.label !== '' || band.text.split(/[<>≤≥]?\d[\d.,]*/).some(isBandLabel);
+  band.label !== '' ||
+  !looksLikeRange(band.text) ||
+  band.text.split(/[<>≤≥]?\d[\d.,]*/).some(isBandLabel);
 const sizeOf = (number = ''): number =>
   Math.log(Math.abs(parseNumber(number, 'point')?.value ?? 1) || 1e-3);
 
@@ -42,7 +44,10 @@ function unitOf(row: NamedRow, value: Value): string {
 function rangeOf(row: NamedRow): string {
   const { bands, line } = row.main;
   const around = looseLines(row).filter((entry) => entry.bands.length + entry.values.length > 0);
-  const [own] = bands;
+  const [own, second, third] = bands;
+  // Some reports set the two bounds under one heading, with no dash between them.
+  if (own?.kind === 'number' && second?.kind === 'number' && !third)
+    return `${own.text} - ${second.text}`;
   if (around.length === 0 && bands.length < 2) return own?.text ?? '';
   const startsAbove = around.some(
     (entry) =>
@@ -80,7 +85,7 @@ function bandFor(value: Value, { values, bands }: Entry): Band | undefined {
   );
 }
 
-const biomarkerOf = ({ row, unit }: Result): string | null =>
+export const biomarkerOf = ({ row, unit }: Result): string | null =>
   identify({ name: splitName(row.name).name, unit }).biomarkerId;
 
 /** A second unit repeats the result, unless it makes it another biomarker, as a count does a percentage. */

@@ -60,10 +60,11 @@ function linesAbove(entry: Entry, loose: Entry[]): Entry[] {
 
 /** Where a value's line has no name, the name is above it: wrapped around it, or a card's title. */
 function titleOf(entry: Entry, loose: Entry[]): Entry | undefined {
-  const titles = linesAbove(entry, loose).filter(isTitle);
-  const nearest = titles.at(-1);
-  const isWrappedAround = nearest && spacing(nearest.line, entry.line) < 1;
-  return isWrappedAround ? nearest : (titles.findLast(hasKnownName) ?? nearest);
+  const above = linesAbove(entry, loose);
+  const nearest = above.findLast(hasName);
+  if (nearest && spacing(nearest.line, entry.line) < 1) return nearest;
+  const titles = above.filter(isTitle);
+  return entry.code ? entry : (titles.findLast(hasKnownName) ?? titles.at(-1));
 }
 
 /** Cells of several lines may be centred on their row. The row then starts after the widest gap. */

@@ -1,6 +1,7 @@
 import { FEMALE_WORDS, MALE_WORDS, SEX_LABELS } from '@/data/labs/reportWords';
 import { lineText } from '@/domain/documents/page';
 import type { Line } from '@/domain/documents/types';
+import { splitRange } from '../range';
 import { anyWord, fold, wholeText, wordsOf } from '../text';
 
 export type Sex = 'male' | 'female';
@@ -49,7 +50,10 @@ export function partForSex(range: string, sex: Sex): string {
   const [first, second] = labels;
   if (!first || !second || labels.length > 2 || first.sex === second.sex) return range;
   if (/\d/.test(range.slice(0, first.index))) return range;
-  const part =
-    first.sex === sex ? range.slice(first.index, second.index) : range.slice(second.index);
-  return part.replace(/[\s;,/]+$/, '');
+  const lastPart = range.slice(second.index);
+  if (second.sex === sex) return lastPart;
+  // A unit at the very end is for both.
+  const firstPart = range.slice(first.index, second.index).replace(/[\s;,/]+$/, '');
+  const sharedUnit = splitRange(firstPart)?.unit === '' ? splitRange(lastPart)?.unit : '';
+  return sharedUnit ? `${firstPart} ${sharedUnit}` : firstPart;
 }

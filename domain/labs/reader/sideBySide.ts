@@ -24,9 +24,10 @@ function cutByHeadings(table: Table): Table[] {
   const { columns } = table;
   const isWhole = (part: Column[]): boolean =>
     ['name', 'value'].every((role) => part.some((column) => column.role === role));
+  const opening = columns.slice(0, columns.findIndex(({ role }) => role === 'name') + 1);
   const start = columns.findIndex(
-    ({ role }, index) =>
-      role === columns[0]?.role &&
+    (_, index) =>
+      opening.every(({ role }, offset) => role === columns[index + offset]?.role) &&
       isWhole(columns.slice(0, index)) &&
       isWhole(columns.slice(index)),
   );

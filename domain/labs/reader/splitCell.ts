@@ -1,5 +1,5 @@
 import { memoise } from '../memoise';
-import { DIGIT, isFigure, kindOf } from './kinds';
+import { DIGIT, HOURS, isFigure, kindOf } from './kinds';
 import type { Kind } from './types';
 import { headingRole, isBandLabel } from './words';
 
@@ -47,7 +47,10 @@ function readTails(words: string[]): (Piece[] | undefined)[] {
 function splitWordsFromFigures(words: string[]): Piece[] | null {
   const tails = readTails(words);
   if (tails[0]) return tails[0];
-  const start = tails.findIndex((tail) => tail?.[0] && isFigure(tail[0]));
+  const start = tails.findIndex(
+    (tail, index) =>
+      tail?.[0] && isFigure(tail[0]) && textOf(words.slice(index)).search(HOURS) !== 0,
+  );
   const tail = tails[start];
   return tail ? [{ text: textOf(words.slice(0, start)), kind: 'text' }, ...tail] : null;
 }

@@ -29,9 +29,9 @@ export function toTables(lines: Line[], carriedOver: Column[]): Table[] {
     const heading = headingAt(strips, index);
     if (heading) {
       const title = titleIn(table.strips.slice(-TITLE_REACH));
-      table = { title, columns: toColumns(heading.cells), strips: [] };
-      tables.push(table);
       bodyStart = index + heading.lineCount;
+      table = { title, columns: toColumns(heading.cells, strips.slice(bodyStart)), strips: [] };
+      tables.push(table);
     } else {
       table.strips.push(strip);
     }

@@ -10,6 +10,8 @@ export interface Field extends Cell {
   kind: Kind;
   /** True when only a space parts it from the words before it, as in a sentence. */
   runsOn: boolean;
+  /** The cell of words and figures that it was cut from. */
+  partOf?: Field;
 }
 
 export type Role = keyof typeof HEADING_WORDS | 'reportDate' | 'unknown';
@@ -36,6 +38,7 @@ export interface Table {
 
 export interface PlacedField extends Field {
   role: Role;
+  column?: Column;
   /** The date in its column's heading. */
   date?: string;
 }
@@ -45,7 +48,7 @@ export interface Value extends PlacedField {
   unit: string;
 }
 
-export interface Band extends Cell {
+export interface Band extends Field {
   /** The cell before it, when that could say whom or what the band is for. */
   label: string;
 }
@@ -58,6 +61,8 @@ export interface Entry {
   /** The dates that head its table's value columns. */
   columnDates: string[];
   name: Cell | null;
+  /** The test's abbreviation, in a cell of its own. */
+  code?: Cell;
   values: Value[];
   bands: Band[];
   /** In any column but that of targets. */

@@ -15,7 +15,7 @@ const HEADINGS = Object.entries(HEADING_WORDS).map(([role, words]) => ({
 const METHOD = anyWord(METHOD_WORDS);
 const VALUE_LABEL = wholeText(VALUE_LABELS);
 const LETTER = /[a-zà-\u1fff\u3400-\u9fff]/i;
-const SENTENCE = /[a-z]{5}\. [A-Z][a-z]{3}|(?:\S+ ){10}|。/;
+const SENTENCE = /[a-z]{5}\. [A-Z][a-z]{3}|(?:\S+ ){10}|。|:.*[,;].*:/;
 const IN_BRACKETS = /^[([{【].*[)\]}】]$/;
 
 export const hasLetter = (text: string): boolean => LETTER.test(text);
@@ -39,6 +39,11 @@ export const isBandLabel = memoise(
     (isNeutralLabel(text) || isNormalLabel(text) || isAbnormalLabel(text)) &&
     !isKnown(text),
 );
+
+/** "Reference range:" or "Desirable", on a line of its own or before a band. */
+export function isRangeLabel(text: string): boolean {
+  return isBandLabel(text) || (headingRole(text) === 'range' && !isKnown(text));
+}
 
 export const isMethod = memoise((text): boolean => METHOD.test(fold(text)) && !isKnown(text));
 

@@ -1,6 +1,6 @@
 import { cleanText } from '@/domain/documents/cleanText';
 import { splitName } from '../cells';
-import { biomarkersNamed } from '../names/match';
+import { biomarkersNamed, qualifiersIn } from '../names/match';
 import { specimenIn } from '../specimen';
 import { couldBeName, isKnown, isMethod } from './words';
 
@@ -11,6 +11,7 @@ export interface Setting {
   isSameSize: boolean;
 }
 
+const MAX_QUALIFIER_WORDS = 4;
 const ENDS_OPEN = /(?:[,/&-]|\([^)]*| (?:of|in|des?|du|en|à|del|la|der|im))$/i;
 const STARTS_MIDWAY = /^(?:[a-zà-ÿ]{2,}(?:[ ,)]|$)|[^(]*\))/;
 
@@ -19,6 +20,9 @@ export const joinLines = (first: string, second: string): string =>
 
 const isKnownWithUnit = (text: string): boolean => isKnown(splitName(text).name);
 const biomarkerOf = (text: string): unknown => biomarkersNamed(splitName(text).name)[0];
+
+const isQualifier = (text: string): boolean =>
+  text.split(' ').length <= MAX_QUALIFIER_WORDS && qualifiersIn(text).length > 0;
 
 /** The tests that hold for a line above and a line below alike. */
 function isPartOf(
@@ -30,7 +34,11 @@ function isPartOf(
   const [knowsName, knowsWhole] = [isKnownWithUnit(name), isKnownWithUnit(whole)];
   if (knowsWhole && !knowsName) return true;
   if (!isSameSize || isMethod(part)) return false;
-  if (isTight) return !knowsName || (knowsWhole && couldBeName(part));
+  if (
+    isTight &&
+    (!knowsName || (knowsWhole ? couldBeName(part) || isKnown(part) : isQualifier(part)))
+  )
+    return true;
   // "Direct" under "Bilirubin" makes it another test. So would "Urine", but that starts a section.
   return (
     knowsWhole && biomarkerOf(whole) !== biomarkerOf(name) && !isKnown(part) && !specimenIn(part)

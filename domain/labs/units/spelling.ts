@@ -19,7 +19,10 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/(?<=[%gl]) ?(?:of |de |d\. )?(?:total )?(?:[ck]r(?:ea[a-z]*)?|hg?b|h2o)\.?$/, ''],
   [/(?<=%|mol) ?\(?(?:ngsp|dcct|ifcc)\)?$/, ''],
   // The first hour of a sedimentation rate.
-  [/^mm[ /]*(?:(?:in|at|a la) )?(?:1 ?(?:st|ere|a|\.)?|first) ?(?=h|std)/, 'mm/'],
+  [
+    /^mm[ /]*(?:(?:in|at|at(?: the)? end of|a la) )?(?:1 ?(?:st|ere|a|\.)?|first) ?(?=h|std)/,
+    'mm/',
+  ],
   [/(?<=m)\^3/, '3'],
   [/[\s.()[\]]/g, ''],
   // "mg%" is an old way to write mg in 100 mL.
