@@ -1,11 +1,18 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { translucent, type Tone } from '@/theme/colors';
 import { radius } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
+import { Glyph } from './Glyph';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+export interface GlyphProps {
+  name: IconName;
+  size: number;
+  color: string;
+}
 
 interface Props {
   name: IconName;
@@ -16,7 +23,7 @@ interface Props {
 /** Decoration only: whatever holds an icon carries the label. */
 export function Icon({ name, size = 18, tone = 'accent' }: Props): ReactNode {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden />;
+  return <Glyph name={name} size={size} color={colors[tone]} />;
 }
 
 /** An icon on a tinted square, as at the start of a row. */

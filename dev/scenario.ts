@@ -8,6 +8,7 @@ export const SCENARIO_OPTIONS = {
   network: ['online', 'offline'],
   ai: [
     'answers',
+    'slow',
     'noKey',
     'rejectedKey',
     'quotaSpent',

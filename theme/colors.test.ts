@@ -1,5 +1,13 @@
 import { ACCENTS } from '@/domain/settings';
-import { colorsFor, GLOW_STRENGTH, MOULDING, tint, translucent, WASH_STRENGTH } from './colors';
+import {
+  buttonTint,
+  colorsFor,
+  GLOW_STRENGTH,
+  MOULDING,
+  tint,
+  translucent,
+  WASH_STRENGTH,
+} from './colors';
 
 const channelsOf = (color) => color.match(/[0-9a-f]{2}/g).map((pair) => parseInt(pair, 16) / 255);
 
@@ -54,6 +62,11 @@ describe.each(THEMES)('in %s with %s, text has a contrast of 4.5', (scheme, acce
 
   test('on its own tint', () => {
     expect(faint(TONES, (tone) => [...card, tint(colors[tone])])).toEqual([]);
+  });
+
+  test('on a tinted button that stands on the glow', () => {
+    const tones = ['accent', 'secondary', 'outside', 'danger'];
+    expect(faint(tones, (tone) => [...glow, buttonTint(colors[tone], scheme)])).toEqual([]);
   });
 
   test("on the lit side of a moulded button's label", () => {

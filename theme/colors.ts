@@ -88,9 +88,19 @@ export const GLOW_STRENGTH: Record<Scheme, number> = { light: 0.36, dark: 0.2 };
 /** The opacity of a lead card's wash at its top edge. */
 export const WASH_STRENGTH = 0.18;
 
-/** The ground of a tinted button or badge whose text is `color`. */
+const TINT_STRENGTH = 0.07;
+
+/** The ground of a badge whose text is `color`. */
 export function tint(color: string): string {
-  return translucent(color, 0.07);
+  return translucent(color, TINT_STRENGTH);
+}
+
+/** A button may stand on the glow, which in light is too deep to show through its tint. */
+export function buttonTint(color: string, scheme: Scheme): string {
+  if (scheme === 'dark') return tint(color);
+  return color.replace(/[0-9a-f]{2}/g, (channel) =>
+    Math.round(255 - (255 - parseInt(channel, 16)) * TINT_STRENGTH).toString(16),
+  );
 }
 
 /** Light from above and shade below, laid over a solid fill to mould it. */

@@ -16,6 +16,7 @@ export function AboutCard(): ReactNode {
       <Rows>
         <Row title={t('settings.disclaimer.title')} onPress={() => setShowsDisclaimer(true)} />
         <Row title={t('settings.privacy.title')} onPress={() => navigation.navigate('Privacy')} />
+        <Row title={t('settings.licences.title')} onPress={() => navigation.navigate('Licences')} />
       </Rows>
       {showsDisclaimer && (
         <Dialog title={t('settings.disclaimer.title')} onClose={() => setShowsDisclaimer(false)}>

@@ -50,3 +50,9 @@ test('shows the disclaimer again', async () => {
   await openSettings('Disclaimer');
   expect(screen.getByText('Not for emergencies')).toBeOnTheScreen();
 });
+
+test('shows the notice of a work that the app is built on', async () => {
+  await openSettings('Licences');
+  await press('LOINC');
+  expect(screen.getByText(/copyright © Regenstrief Institute/)).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { tint, translucent, type Tone } from '@/theme/colors';
+import { buttonTint, translucent, type Tone } from '@/theme/colors';
 import { radius, space, TOUCH_TARGET } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 import { Icon, type IconName } from '../Icon';
@@ -31,8 +31,12 @@ export function Button({
   disabled,
   busy,
 }: Props): ReactNode {
-  const color = useTheme().colors[tone];
-  const ground = { backgroundColor: tint(color), borderColor: translucent(color, 0.35) };
+  const { colors, scheme } = useTheme();
+  const color = colors[tone];
+  const ground = {
+    backgroundColor: buttonTint(color, scheme),
+    borderColor: translucent(color, 0.35),
+  };
   const iconSize = bare && iconOnly ? 24 : 16;
   return (
     <Touchable

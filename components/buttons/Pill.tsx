@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tint, translucent } from '@/theme/colors';
+import { buttonTint, translucent } from '@/theme/colors';
 import { radius, space, TOUCH_TARGET } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 import { Icon, type IconName } from '../Icon';
@@ -25,13 +25,13 @@ export function Pill({
   icon,
   disabled,
 }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const off = selected === false;
   const tone = off ? 'secondary' : 'accent';
   const ground = off
     ? { backgroundColor: colors.field, borderColor: colors.hairline }
     : {
-        backgroundColor: tint(colors.accent),
+        backgroundColor: buttonTint(colors.accent, scheme),
         borderColor: translucent(colors.accent, selected ? 1 : 0.3),
       };
   return (

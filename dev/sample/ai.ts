@@ -25,7 +25,8 @@ export async function fillAi(services: Services): Promise<void> {
   const wording = wordingFor(services, (await loadSettings(services)).language);
   function answer({ texts, offers, toJob }: Proposal): Promise<void> {
     const job = toJob(acceptOffers(offers), (index) => texts[index]?.text as ConfirmedText);
-    return runJob({ ...services, ai: instantAi }, job);
+    const network = { ...services.network, isOnline: (): boolean => true };
+    return runJob({ ...services, network, ai: instantAi }, job);
   }
 
   await saveAccount(services, SAMPLE_ACCOUNT, STAND_IN_MODELS[0]);

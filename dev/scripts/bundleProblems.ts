@@ -1,11 +1,7 @@
+import type { Bundle } from './exportBundles';
+
 const MAX_BYTECODE_MB = 14;
 const ICON_FONT = 'Ionicons';
-
-export interface Bundle {
-  megabytes: number;
-  /** Paths from the project's root, as its source map lists them. Fonts are among them. */
-  sources: string[];
-}
 
 /** `typeStyles` is the code that gives text its fonts, so a weight that it never names is unused. */
 export function bundleProblems({ megabytes, sources }: Bundle, typeStyles: string): string[] {

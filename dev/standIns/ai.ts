@@ -18,6 +18,7 @@ export const SAMPLE_ACCOUNT: AiAccount = {
 };
 
 const THINKING_MS = 600;
+const SLOW_THINKING_MS = 15_000;
 const CHUNK_MS = 25;
 const CHUNK_LENGTH = 6;
 
@@ -55,7 +56,7 @@ function transportSaying(reply: string, clock: Clock): AiTransport {
       return [...STAND_IN_MODELS];
     },
     async complete(_prompt, call) {
-      await pause(THINKING_MS);
+      await pause(scenario.get().ai === 'slow' ? SLOW_THINKING_MS : THINKING_MS);
       const error = scenarioError(clock);
       if (error) throw error;
       return stream(scenario.get().ai === 'malformed' ? '' : reply, call);

@@ -40,7 +40,7 @@ export class AiError extends Error {
   }
 }
 
-export const isPause = (failure: AiFailure): failure is Pause => failure in PAUSES;
+const isPause = (failure: AiFailure): failure is Pause => failure in PAUSES;
 
 export function isRequestFailure(failure: AiFailure): failure is RequestFailure {
   return REQUEST_FAILURES.some((own) => own === failure);

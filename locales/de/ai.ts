@@ -114,4 +114,5 @@ export const ai: Translation<typeof english> = {
       'Das Modell dieses Telefons konnte das nicht schreiben. Es wurde nichts gesendet.',
   },
   askAbout: 'Dazu fragen',
+  dailyGlucose: 'Tägliche Glukose',
 };

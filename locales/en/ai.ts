@@ -97,4 +97,5 @@ export const ai = {
     onDeviceFailed: 'This phone’s model couldn’t write this. Nothing was sent anywhere.',
   },
   askAbout: 'Ask about this',
+  dailyGlucose: 'Daily glucose',
 };

@@ -108,4 +108,5 @@ export const ai: Translation<typeof english> = {
     onDeviceFailed: 'El modelo de este teléfono no pudo escribirlo. No se envió nada.',
   },
   askAbout: 'Preguntar sobre esto',
+  dailyGlucose: 'Glucosa diaria',
 };

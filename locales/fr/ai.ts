@@ -109,4 +109,5 @@ export const ai: Translation<typeof english> = {
     onDeviceFailed: 'Le modèle de ce téléphone n’a pas pu le rédiger. Rien n’a été envoyé.',
   },
   askAbout: 'Poser une question',
+  dailyGlucose: 'Glycémie quotidienne',
 };

@@ -100,4 +100,5 @@ export const ai: Translation<typeof english> = {
     onDeviceFailed: 'इस फ़ोन का मॉडल इसे नहीं लिख सका। कहीं कुछ नहीं भेजा गया।',
   },
   askAbout: 'इस बारे में पूछें',
+  dailyGlucose: 'रोज़ का ग्लूकोज़',
 };

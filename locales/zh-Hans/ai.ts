@@ -97,4 +97,5 @@ export const ai: TranslationWithoutSingulars<typeof english> = {
     onDeviceFailed: '本机模型未能完成撰写。没有发送任何内容。',
   },
   askAbout: '就此提问',
+  dailyGlucose: '每日血糖',
 };

@@ -16,7 +16,7 @@ const DAILY_VALUES = {
 
 /** Everything distinctive that `fillWithSecrets` stores. None of it may be in any request. */
 // prettier-ignore
-export const SECRETS = [
+const SECRETS = [
   ...Object.values(DAILY_VALUES).flat().map((value) => String(Math.trunc(value) > 99 ? Math.trunc(value) : value)),
   'marzipan', 'zeppelin', 'Okonkwo', 'Henrietta', 'Wristwatch', 'cycle', 'Zolpidem',
   '187.6', '171.9', '71.5', '98.5', '6.283', 'Turbid', 'Unobtainium', IMPORT_ID,

@@ -46,7 +46,11 @@ export async function signalOffers(
   );
   return summariseSignals(readings, trends, date).map((item) => ({
     ...item,
-    label: signalName(wording, item.summary.type),
+    // A lab test of the same name may be offered beside it.
+    label:
+      item.summary.type === 'glucose'
+        ? wording.t('ai.dailyGlucose')
+        : signalName(wording, item.summary.type),
   }));
 }
 

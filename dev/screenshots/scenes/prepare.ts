@@ -68,6 +68,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'prepare-visit-stages',
+    scenario: { ai: 'slow' },
     async steps(phone) {
       await fillVisit(phone);
       await send(phone, phone.t('prepare.visit.write'));

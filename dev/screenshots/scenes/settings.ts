@@ -16,4 +16,5 @@ export const scenes: Scene[] = [
   },
   { name: 'settings-disclaimer', steps: opening('settings.disclaimer.title') },
   { name: 'settings-privacy', steps: opening('settings.privacy.title') },
+  { name: 'settings-licences', steps: opening('settings.licences.title') },
 ];
