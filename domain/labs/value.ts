@@ -46,7 +46,8 @@ const TEXT_RESULT = wholeText([
 ]);
 
 const VALUE = new RegExp(`^(\\S{1,4}? ?)??(${LEADING_COMPARATOR})? ?(${NUMBER})(.*)$`, 'i');
-const MARK_SYMBOLS = /([↑↓▲▼⬆⬇]+|[*!+]+$|偏?[高低]$|\([HL]\)$|(?<=%|\/[dm]?[lL])[HL]$)/g;
+const MARK_SYMBOLS =
+  /([↑↓▲▼⬆⬇]+|[*!+]+$|偏?[高低]$|\((?:[HL]|.?[阴阳]性)\)|(?<=%|\/[dm]?[lL])[HL]$)/g;
 const MAX_VALUE_LENGTH = 80;
 
 const bareMark = (cell: string): string =>
@@ -71,7 +72,11 @@ export function isTextResult(cell: string): boolean {
   return TEXT_RESULT.test(fold(cell));
 }
 
-const isMark = (word: string): boolean => isFlagMark(word) || BRACKETED_FOOTNOTE.test(word);
+/** A flag, a footnote mark, or what the number means: "0.08 (Negative)". */
+function isMark(word: string): boolean {
+  const isFinding = word.startsWith('(') && isTextResult(word.slice(1, -1));
+  return isFlagMark(word) || BRACKETED_FOOTNOTE.test(word) || isFinding;
+}
 
 function splitUnitAndFlag(text: string): Pick<ValueParts, 'unit' | 'flag'> | null {
   if (text === '' || isUnit(text)) return { unit: text, flag: '' };

@@ -12,8 +12,8 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   // LOINC's long names: "Basophils/100 leukocytes in Blood by Automated count".
   [/\[[^\]]*(?:\/|volume|mass|ratio|presence|fraction)[^\]]*\]|\/(?:100 )?leukocytes/g, ' '],
   [/ by (?!.*(?:high sensitivity|cystatin|black)).*|platelet poor/g, ' '],
-  // Serum, abbreviated: "S. Creatinine", "Kalium i.S.".
-  [/^sr?[.-] ?(?=[a-z]{3})|\bi\. ?[sp]\b/g, ' '],
+  // Serum, abbreviated: "S. Creatinine", "Kalium i.S.", "Sodium, S".
+  [/^sr?[.-] ?(?=[a-z]{3})|\bi\. ?[sp]\b|, [spb]$/g, ' '],
   // Spain's prefixes for serum, blood and plasma: "Srm-Glucosa".
   [/^(?:srm|san|pla) ?[-—]/, ' '],
   // The kind of quantity after an IUPAC name: "Glucosa; c.sust.".

@@ -1,3 +1,4 @@
+import { spacing } from '@/domain/documents/spans';
 import { widenToContents } from './columnContents';
 import { bandsIn, dateIn, markIn, unitIn, valueFieldsIn, withUnit } from './entryParts';
 import { hasMeasure } from './fields';
@@ -75,10 +76,24 @@ function readStrip(strip: Strip, columns: Column[]): Entry {
   return toEntry(strip, placeByContent(strip.fields), []);
 }
 
+const reachInto = (a?: Entry, b?: Entry): boolean =>
+  a !== undefined && b !== undefined && spacing(a.line, b.line) < 1;
+
+/** A name that is centred beside a value and its wrapped unit lies half a line below the value. */
+function withNameRaised(entry: Entry, index: number, entries: Entry[]): Entry {
+  const takesFromBelow = (at: number): boolean => {
+    const [above, own, below] = [entries[at - 1], entries[at], entries[at + 1]];
+    if (!own || own.name || own.values.length === 0 || below?.values.length !== 0) return false;
+    return reachInto(own, below) && !(above?.name && reachInto(above, own));
+  };
+  if (takesFromBelow(index)) return { ...entry, name: entries[index + 1]?.name ?? null };
+  return takesFromBelow(index - 1) ? { ...entry, name: null } : entry;
+}
+
 /** Reads each line of a table. Where no line names its test, the table's title does. */
 export function toEntries({ strips, columns, title }: Table): Entry[] {
   const widened = widenToContents(columns, strips);
-  const entries = strips.map((strip) => readStrip(strip, widened));
+  const entries = strips.map((strip) => readStrip(strip, widened)).map(withNameRaised);
   const isTitled = title && entries.find(({ values }) => values.length > 0)?.name === null;
   if (!isTitled) return entries;
   return entries.map((entry) =>

@@ -45,7 +45,8 @@ function isBand(field: PlacedField): boolean {
 }
 
 const isLabel = (field: PlacedField): boolean =>
-  !isFigure(field) && field.kind !== 'unit' && isRangeLabel(field.text);
+  (field.role === 'range' && field.kind === 'text') ||
+  (!isFigure(field) && field.kind !== 'unit' && isRangeLabel(field.text));
 
 export function bandsIn(fields: PlacedField[]): Band[] {
   const all = fields.filter(isBand);

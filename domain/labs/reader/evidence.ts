@@ -10,6 +10,7 @@ import { isBandLabel, isKnown } from './words';
 
 /** A doubtful row counts when a sure one lies within this many text heights, in the same column. */
 const NEIGHBOURHOOD = 12;
+const EVERYDAY_UNIT = /^(?:kg|lbs?|cm|bpm|hours?|hrs?|days?)$/i;
 const MIN_SCALE_STEPS = 4;
 const MAX_WORDED_VALUE_LENGTH = 24;
 
@@ -37,12 +38,17 @@ function evidenceFor({ row, value, unit, range }: Result): Evidence {
   };
 }
 
-function judgeNumber({ value }: Result, { known, fits, unit, range, headed }: Evidence): Verdict {
+function judgeNumber(
+  { row, value }: Result,
+  { known, fits, unit, range, headed }: Evidence,
+): Verdict {
   if (fits || (range && (known || unit))) return 'sure';
   if (value.runsOn) return !known && value.unit.includes('/') ? 'possible' : 'no';
   if (headed && (known || unit || range)) return 'sure';
   if (known && !unit) return 'sure';
-  return known || unit || range || (headed && /[.,]/.test(value.text)) ? 'possible' : 'no';
+  const isLoneDecimal =
+    /[.,]/.test(value.text) && row.main.values.length === 1 && !isBandLabel(row.name);
+  return known || unit || range || (headed && isLoneDecimal) ? 'possible' : 'no';
 }
 
 /** Tables of targets and grades are full of limits, with a known name beside some of them. */
@@ -81,6 +87,7 @@ function isScale({ values, bands }: Entry): boolean {
 function judge(result: Result): Verdict {
   const { row, value } = result;
   if (isPaperwork(row.name) || isVitalSign(row.name) || isScale(row.main)) return 'no';
+  if (EVERYDAY_UNIT.test(result.unit)) return 'no';
   if (value.kind === 'number') return judgeNumber(result, evidenceFor(result));
   if (value.kind === 'limit') return judgeLimit(result, evidenceFor(result));
   return isNoResult(value.text) ? 'no' : judgeWords(result, evidenceFor(result));

@@ -6,8 +6,8 @@ import type { Field } from './types';
 import { isKnown } from './words';
 
 /** Table rules drawn as text, and dotted leaders. Three dots between digits are a range. */
-const SEPARATOR = /[|│¦]|(?:\. ?){4,}|(?<!\d ?)(?:\.{2,3}|…+)|…{2,}|[_·]{3,}|[-=]{4,}/;
-const LOOSE_PUNCTUATION = /^(?:[\s:•·►]|- (?=\D))+|[\s:]+$/g;
+const SEPARATOR = /[|│¦]|(?:\. ?){4,}|(?<!\d ?|\.)(?:\.{2,3}|…+)|…{2,}|[_·]{3,}|[-=]{4,}/;
+const LOOSE_PUNCTUATION = /^(?:[\s:•·►]|- (?=\D)|\d\d?(?:、|[.)] )(?=\D{2}))+|[\s:]+$/g;
 /** A second unit's range that wraps onto the next line: "3.5 à 8.0 mmol/L (0.21 à". */
 const UNFINISHED_ASIDE = /(?<=^[\d.,]+ .*) \(\d[^)]*$/;
 

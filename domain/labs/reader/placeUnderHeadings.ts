@@ -6,6 +6,7 @@ import type { Column, Field, Kind, PlacedField, Role, Strip } from './types';
  * These costs weigh against distance, and like it are in text heights.
  */
 const UNEXPECTED_KIND = 12;
+const LONE_BOUND = 3;
 const SHARED_COLUMN = 5;
 const SIDE_COLUMN = 2;
 
@@ -38,19 +39,27 @@ interface Placing {
 
 function costOf(field: Field, column: Column, textHeight: number): number {
   const distance = Math.max(0, gapBetween(field, column)) / textHeight;
+  // Right under the range's heading, a plain number is one of its bounds.
+  if (field.kind === 'number' && column.role === 'range' && distance === 0) return LONE_BOUND;
   if (!EXPECTED_KINDS[column.role].includes(field.kind)) return distance + UNEXPECTED_KIND;
   return distance > 0 && SIDE_ROLES.includes(column.role) ? distance + SIDE_COLUMN : distance;
 }
 
-/** A unit or a mark goes with the figure beside it. Other fields usually have a column each. */
-const standsAlone = ({ kind }: Field): boolean => kind !== 'unit' && kind !== 'mark';
+/** A unit, a mark or a label goes with the figure beside it. Other fields usually have a column each. */
+function goTogether(first: Field, second: Field): boolean {
+  const isLabel =
+    first.kind === 'text' && first.partOf !== undefined && first.partOf === second.partOf;
+  return isLabel || isAside(first) || isAside(second);
+}
+
+const isAside = ({ kind }: Field): boolean => kind === 'unit' || kind === 'mark';
 
 /** Gives each field a column, keeping their order, at the least total cost. */
 export function placeUnderHeadings({ fields, line }: Strip, columns: Column[]): PlacedField[] {
   let placings: Placing[] = [];
   fields.forEach((field, position) => {
     const previous = fields[position - 1];
-    const sharing = previous && standsAlone(previous) && standsAlone(field) ? SHARED_COLUMN : 0;
+    const sharing = previous && !goTogether(previous, field) ? SHARED_COLUMN : 0;
     let cheapestToLeft: Placing | undefined;
     placings = columns.map((column, index) => {
       const own = costOf(field, column, line.height);

@@ -5,6 +5,7 @@ import type { LabCandidate } from '../types';
 import { couldBeValue } from './kinds';
 import type { Entry, Row } from './types';
 import { couldBeName, headingRole, isBandLabel, isKnown } from './words';
+import { continuesAbove } from './wrapping';
 
 /** A card puts a few lines between its title and its value. */
 const MAX_LINES_ABOVE = 5;
@@ -67,16 +68,26 @@ function titleOf(entry: Entry, loose: Entry[]): Entry | undefined {
   return entry.code ? entry : (titles.findLast(hasKnownName) ?? titles.at(-1));
 }
 
+/** Where lines are evenly spaced, only the words show that a name began on the line above. */
+function isEndOfName(entry: Entry, above?: Entry): boolean {
+  if (!entry.name || !above?.name || hasKnownName(entry)) return false;
+  return continuesAbove(entry.name.text, above.name.text, { isTight: false, isSameSize: true });
+}
+
 /** Cells of several lines may be centred on their row. The row then starts after the widest gap. */
 function countAbove(top: Entry, loose: Entry[], previous?: Entry): number {
   const reach = linesAbove(top, loose).length;
   const upwards = [top, ...loose.slice(-reach - 1).reverse(), previous];
+  const gapOver = (count: number): number =>
+    (upwards[count]?.line.y ?? 0) - (upwards[count + 1]?.line.y ?? -Infinity);
   let widest = { count: 0, gap: 0 };
   for (let count = 0; count <= reach; count += 1) {
-    const gap = (upwards[count]?.line.y ?? 0) - (upwards[count + 1]?.line.y ?? -Infinity);
+    const gap = gapOver(count);
     if (gap > widest.gap * WIDER_GAP) widest = { count, gap };
   }
-  return widest.count;
+  const startsAbove =
+    reach > 0 && gapOver(1) * WIDER_GAP > gapOver(0) && isEndOfName(top, loose.at(-1));
+  return Math.max(widest.count, startsAbove ? 1 : 0);
 }
 
 /** Shares out the lines without a value among those with one. */

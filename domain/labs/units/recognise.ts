@@ -100,7 +100,7 @@ export function isUnit(cell: string): boolean {
 
 /** A unit, or one word with the shape of a misread one, such as "rng/dL". */
 export function looksLikeUnit(text: string): boolean {
-  return isUnit(text) || /^[^\s\d/:.,-][^\s/]{0,7}\/\S{1,8}$/.test(text);
+  return isUnit(text) || /^[^\s\d/:.,-][^\s/]{0,7}\/[^\s(]{1,8}$/.test(text);
 }
 
 /** How many powers of ten apart two units of one kind are. */

@@ -4,10 +4,13 @@ import { fold } from '../text';
 const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/μ/g, 'u'],
   [/×/g, 'x'],
+  [/^x ?e(?=\d)/, '10^'],
+  [/(?<=^s\/co) ratio$/, ''],
+  [/^mgs\b/, 'mg'],
   [/(?:^| )(?:per(?! cent)|par|pro|por(?! ciento)|प्रति) |每/g, '/'],
   // The standard body surface, in "mL/min/1.73 m²" and its many spellings.
   [
-    /[/*·.x ]*[({]?1[.,]73[ _]?(?:m\^?2?|qm|sq\.? ?m|square meters?)?[)}]?(?: ?(?:kof?|bsa))?/,
+    /[/*·.x ]*[({]?1[.,]73[ _]?(?:m(?:\^|\*\*)?2?|qm|sq\.? ?m|square meters?)?[)}]?(?: ?(?:kof?|bsa))?/,
     '/bsa',
   ],
   // UCUM's annotations, as in "{cells}/uL" and "pg/{cell}".
