@@ -14,7 +14,9 @@ import type { StoredResult } from '@/db/labResults';
 import { labResults } from '@/db/schema/labs';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
+import { space } from '@/theme/layout';
 import { loadOverview } from '@/workflows/labs/overview';
+import { BackupReminder } from '../data/BackupReminder';
 import { ResultDialog } from './editor/ResultDialog';
 import { ImportDialog } from './ImportDialog';
 import { listItems } from './list/items';
@@ -52,17 +54,20 @@ export function LabsScreen(): ReactNode {
   );
 
   const tools = (
-    <Inline>
-      <View style={styles.search}>
-        <SearchField label={t('labs.search')} value={query} onChangeText={setQuery} />
-      </View>
-      <Button
-        label={t('labs.reports.title')}
-        icon="documents-outline"
-        iconOnly
-        onPress={() => navigation.navigate('LabReports')}
-      />
-    </Inline>
+    <View style={styles.header}>
+      <Inline>
+        <View style={styles.search}>
+          <SearchField label={t('labs.search')} value={query} onChangeText={setQuery} />
+        </View>
+        <Button
+          label={t('labs.reports.title')}
+          icon="documents-outline"
+          iconOnly
+          onPress={() => navigation.navigate('LabReports')}
+        />
+      </Inline>
+      {query === '' && <BackupReminder />}
+    </View>
   );
 
   return (
@@ -89,4 +94,4 @@ export function LabsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ search: { flex: 1 } });
+const styles = StyleSheet.create({ header: { gap: space.md }, search: { flex: 1 } });

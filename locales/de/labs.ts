@@ -41,7 +41,7 @@ export const labs: Translation<typeof english> = {
   biomarkers_other: '{{count}} Biomarker',
   import: 'Import',
   importTitle: 'Laborwerte importieren',
-  search: 'Biomarker suchen',
+  search: 'Suchen',
   moreAwaiting: 'Weitere anzeigen ({{count}})',
   viewSource: 'Original',
   empty: {

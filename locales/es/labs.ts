@@ -41,7 +41,7 @@ export const labs: Translation<typeof english> = {
   biomarkers_other: '{{count}} biomarcadores',
   import: 'Importar',
   importTitle: 'Importar resultados',
-  search: 'Buscar biomarcadores',
+  search: 'Buscar',
   moreAwaiting: 'Mostrar más ({{count}})',
   viewSource: 'Ver original',
   empty: {

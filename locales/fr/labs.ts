@@ -41,7 +41,7 @@ export const labs: Translation<typeof english> = {
   biomarkers_other: '{{count}} biomarqueurs',
   import: 'Importer',
   importTitle: 'Importer des résultats',
-  search: 'Chercher un biomarqueur',
+  search: 'Rechercher',
   moreAwaiting: 'Afficher la suite ({{count}})',
   viewSource: 'Voir l’original',
   empty: {

@@ -13,7 +13,7 @@ import { decimalMark } from '../words';
 import { NameSuggestions } from './NameSuggestions';
 
 const MAX_FIELD_LENGTH = 1000;
-const SHORT_FIELD_WIDTH = 76;
+const SHORT_FIELD_WIDTH = 92;
 
 export interface EditorProps {
   draft: Draft;

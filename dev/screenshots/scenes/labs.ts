@@ -52,15 +52,16 @@ async function saveReport(phone: Phone): Promise<void> {
   await phone.tap(phone.t('labs.review.save', { count: 6 }));
 }
 
-async function openBiomarker(
-  { page, t, openTab, type, tap }: Phone,
-  biomarkerId: string,
-): Promise<void> {
+function nameOf({ page }: Phone, biomarkerId: string): string {
   const language = closestLanguage([new URL(page.url()).searchParams.get('language') ?? '']);
-  const name = biomarkerName({ biomarkerId, name: biomarkerId }, language);
-  await openTab('Labs');
-  await type(t('labs.search'), name);
-  await tap(name);
+  return biomarkerName({ biomarkerId, name: biomarkerId }, language);
+}
+
+async function openBiomarker(phone: Phone, biomarkerId: string): Promise<void> {
+  const name = nameOf(phone, biomarkerId);
+  await phone.openTab('Labs');
+  await phone.type(phone.t('labs.search'), name);
+  await phone.tap(name);
 }
 
 async function openReports({ t, openTab, tap }: Phone): Promise<void> {
@@ -130,7 +131,8 @@ export const scenes: Scene[] = [
         'report.pdf',
         pdfOf([REPORT.replace('Collected', 'Reported').replace('nq/rnL', 'ng/mL ')]),
       );
-      await phone.tap(/^HbA1c/);
+      await phone.see(phone.t('labs.review.ready'));
+      await phone.tap(nameOf(phone, 'hba1c'));
     },
   },
   {

@@ -18,7 +18,7 @@ import { biomarkerOf, toResults, type Result } from './results';
 import { readRowPerDay } from './rowPerDay';
 import { toRows } from './rows';
 import { sectionsOf } from './sections';
-import { patientSex, type Sex } from './sex';
+import { patientSex } from './sex';
 import { splitSideBySide } from './sideBySide';
 import { toTables } from './tables';
 import type { Column, NamedRow, Table } from './types';
