@@ -4,10 +4,12 @@ import type { Cell, TextBox } from './types';
 /** Gaps and sizes, in text heights. */
 const SPACE_GAP = 0.12;
 const COLUMN_GAP = 0.75;
+const SPACED_OUT_GAP = 2.1;
 const OVERPRINT_SHIFT = 0.15;
 const SUPERSCRIPT_SIZE = 0.88;
 const SUPERSCRIPT_RISE = 0.12;
 
+const ONE_CHINESE_CHARACTER = /^[\u4e00-\u9fff]$/;
 const POWER_BASE = /(?:10|(?<![a-z])[cmuµμ]?m)$/i;
 const FOOTNOTE_MARK = /^\(?(?:(?:\d\d?|[*†‡#]|[a-z](?![a-z\d]))[, ]*){1,4}\)?$/i;
 
@@ -41,6 +43,21 @@ export function joinCells(cells: readonly Cell[]): Cell {
   };
 }
 
+/** Chinese headings are often spaced out, which leaves each character a cell of its own. */
+function joinSpacedOut(cells: Cell[], height: number): Cell[] {
+  const joined: Cell[] = [];
+  cells.forEach((cell, index) => {
+    const before = cells[index - 1];
+    const continues =
+      ONE_CHINESE_CHARACTER.test(cell.text) &&
+      before !== undefined &&
+      ONE_CHINESE_CHARACTER.test(before.text) &&
+      cell.left - before.right < height * SPACED_OUT_GAP;
+    joined.push(continues ? joinCells([...joined.splice(-1), cell]) : cell);
+  });
+  return joined;
+}
+
 /** Joins one line's boxes into cells. A recogniser's boxes hug the ink, so they show no superscripts. */
 export function toCells(boxes: readonly TextBox[], height: number, recognised: boolean): Cell[] {
   const cells: Cell[] = [];
@@ -63,5 +80,8 @@ export function toCells(boxes: readonly TextBox[], height: number, recognised: b
     previous = box;
   }
   for (const cell of cells) cell.text = cleanText(cell.text);
-  return cells.filter((cell) => cell.text !== '');
+  return joinSpacedOut(
+    cells.filter((cell) => cell.text !== ''),
+    height,
+  );
 }

@@ -37,8 +37,8 @@ test.each([-5, 3])(
   },
 );
 
-test('drops a diagonal watermark', () => {
-  const watermark = boxOf('COPY', { x: 150, y: 39, angle: -0.7 });
+test.each([-0.7, -0.2])('drops a watermark that is turned by %d radians', (angle) => {
+  const watermark = boxOf('COPY', { x: 150, y: 39, angle });
   expect(linesOf([...typeset(TABLE), watermark])).toEqual(LINES);
 });
 

@@ -55,7 +55,7 @@ export function toPage(
   boxes: readonly TextBox[],
   { number, recognised }: Omit<Page, 'lines'>,
 ): Page {
-  const upright = turnUpright(boxes);
+  const upright = turnUpright(boxes, recognised);
   const textHeight = typical(upright, (box) => box.height);
   const level = recognised ? levelRows(upright) : upright;
   // A watermark lies across the rows behind it, so large words get lines of their own.

@@ -2,7 +2,7 @@ import type { TextBox } from './types';
 import { typical } from './typical';
 
 /** Text turned further than this from the rest is a watermark, a stamp or a note in the margin. */
-const MAX_TURN = Math.PI / 12;
+const MAX_TURN = { printed: Math.PI / 36, recognised: Math.PI / 12 };
 
 /** A tilt is searched for in passes, each this many steps to either side of the best so far. */
 const SLOPE_STEPS = [0.008, 0.002, 0.0005];
@@ -15,9 +15,10 @@ interface Tilt {
 }
 
 /** Turns the page so that most of its text runs left to right, and drops the text that doesn't. */
-export function turnUpright(boxes: readonly TextBox[]): TextBox[] {
+export function turnUpright(boxes: readonly TextBox[], recognised: boolean): TextBox[] {
+  const maxTurn = recognised ? MAX_TURN.recognised : MAX_TURN.printed;
   const angle = typical(boxes, (box) => box.angle);
-  const upright = boxes.filter((box) => Math.cos(box.angle - angle) > Math.cos(MAX_TURN));
+  const upright = boxes.filter((box) => Math.cos(box.angle - angle) > Math.cos(maxTurn));
   if (angle === 0) return upright;
 
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];

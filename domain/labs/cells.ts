@@ -17,7 +17,7 @@ export interface SortedCells {
   rangeText: string;
 }
 
-const FOOTNOTE_MARKS = /^[*★☆△▲†‡• ]+|[*†‡¹²³⁰-⁹: ]+$/g;
+const FOOTNOTE_MARKS = /^[*★☆△▲▽▼⚠●†‡• ]+|[*†‡¹²³⁰-⁹: ]+$/g;
 const PLACEHOLDER = /^(?:[-–—/.]+|n\/?a|null|none)$/i;
 const CALCULATED_NOTE = / ?\(calc\.?\)$/i;
 /** German reports write "up to 116" as "- 116". */

@@ -7,7 +7,7 @@ const VITAL_SIGN_PHRASE = anyWord([
   'circumference|(?:tension|pression|presion) arteri[a-z]+|tour de taille|mas+[ae] corpor[a-z]+',
   'fre[qc]uenc(?:e|ia) (?:cardia|respirato)[a-z]+',
   'blutdruck|(?:herz|atem)frequenz|korper(?:gewicht|grosse|temperatur)|(?:bauch|taillen)umfang',
-  'visual acuity|intraocular|(?:pr|qtc?) interval|qrs|fev ?1|fvc|[tz][- ]score',
+  'visual acuity|intraocular|(?:pr|qtc?) interval|qrs|fev ?1|fvc|t[- ]score',
   '视力|眼压|间期|电轴|肺活量|骨密度|体脂|腰臀比',
   '血压|收缩压|舒张压|心率|脉搏|体温|身高|体重|[腰臀]围|呼吸频率|रक्तचाप|ब्लड प्रेशर|हृदय गति|बीएमआई',
 ]);

@@ -25,7 +25,7 @@ const swapMarks = (text: string): string =>
 
 /** Where cells touch, "6.37" and "10^9/L" come out as "6.3710^9/L". */
 export function detachPowerOfTen(text: string): string {
-  return text.replace(/(\d)(10[\^*]\d)/, '$1 $2');
+  return text.replace(/(\d)(10(?:[\^*]\d|[¹³⁶⁹]))/, '$1 $2');
 }
 
 function readInStyle(text: string, style: NumberStyle): PrintedNumber | null {

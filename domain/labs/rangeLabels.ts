@@ -19,9 +19,9 @@ const ABNORMAL = anyWord([
 
 const NEUTRAL = anyWord(
   [
-    'ref|reference|range|interval|values?|between|from|adults?|(?:fe)?males?|(?:wo)?men|fasting',
-    'n|vn|vr|m|f|w|valeurs?|de|entre|adultes?|hommes?|femmes?|norm|referenz(?:bereich)?|von',
-    'manner|frauen|erwachsene|valor(?:es)?|referencia|adultos?|hombres?|mujer(?:es)?',
+    'ref|reference|range|interval|values?|standard|expected|limits?|between|from|adults?|(?:fe)?males?|(?:wo)?men|fasting',
+    'n|vn|vr|m|f|w|valeurs?|usuelles?|normes?|intervalle|de|entre|adultes?|hommes?|femmes?|norm|referenz(?:bereich)?|von',
+    'manner|frauen|erwachsene|valor(?:es)?|referencia|rango|intervalo|adultos?|hombres?|mujer(?:es)?',
     '参考(?:值|范围|区间)|成人|[男女]性?|संदर्भ|सीमा|पुरुष|महिला|तक',
   ],
   'g',

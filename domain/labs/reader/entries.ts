@@ -18,7 +18,7 @@ function toEntry({ line }: Strip, placed: PlacedField[], columns: Column[]): Ent
   const rest = others.filter(
     ({ left, right }) => !name || left >= name.right || right <= name.left,
   );
-  const bands = bandsIn(values.length > 0 ? rest : others);
+  const bands = values.length > 0 ? bandsIn(rest, true) : bandsIn(others, false);
   const textUnder = (role: Role): string | undefined =>
     rest.find((field) => field.role === role)?.text;
   return {
@@ -41,7 +41,9 @@ function toEntry({ line }: Strip, placed: PlacedField[], columns: Column[]): Ent
 
 /** A white cell's line may give a percentage and a count under the headings for one value. */
 function hasShareAndCount(fields: PlacedField[]): boolean {
-  const numbers = fields.filter(({ kind, date }) => kind === 'number' && !date);
+  const numbers = fields.filter(
+    ({ kind, role, date }) => kind === 'number' && role !== 'other' && !date,
+  );
   if (numbers.length < 2) return false;
   const units = numbers.map((field) => withUnit(field, fields).unit);
   return units.includes('%') && units.some((unit) => unit.includes('/'));

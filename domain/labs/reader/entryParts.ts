@@ -3,7 +3,7 @@ import { isTextResult } from '../value';
 import { couldBeRange, couldBeValue, DIGIT, isFigure, unitInside } from './kinds';
 import type { PrintedDate } from './printedDates';
 import type { Band, PlacedField, Role, Value } from './types';
-import { hasLetter, isRangeLabel } from './words';
+import { hasLetter, headingRole, isRangeLabel } from './words';
 
 /** A range under one of these has only strayed from its own column. */
 const BESIDE_RANGE: Role[] = ['value', 'unit', 'flag'];
@@ -16,7 +16,10 @@ export function unitIn(fields: PlacedField[]): string {
     .slice(0, end === -1 ? undefined : end)
     .filter(({ role, kind }) => role === 'unit' && kind !== 'mark');
   const whole = inColumn.map(({ text }) => text).join(' ');
-  return isUnit(whole) ? whole : (fields.find(({ kind }) => kind === 'unit')?.text ?? whole);
+  if (isUnit(whole)) return whole;
+  // The label "Units" has the form of a unit itself.
+  const units = fields.filter(({ kind }) => kind === 'unit');
+  return (units.find(({ text }) => headingRole(text) !== 'unit') ?? units[0])?.text ?? whole;
 }
 
 /** With no figure under "Result", whatever stands there is the value: "2-4", "Normal", "O Rh+". */
@@ -48,14 +51,16 @@ const isLabel = (field: PlacedField): boolean =>
   (field.role === 'range' && field.kind === 'text') ||
   (!isFigure(field) && field.kind !== 'unit' && isRangeLabel(field.text));
 
-export function bandsIn(fields: PlacedField[]): Band[] {
+export function bandsIn(fields: PlacedField[], hasValue: boolean): Band[] {
   const all = fields.filter(isBand);
   const inColumn = all.filter(({ role }) => role === 'range');
   return (inColumn.length > 0 ? inColumn : all).map((field) => {
     const before = fields[fields.indexOf(field) - 1];
     const isOpen = field.kind === 'number' && before?.text === '-' && before.role === 'range';
     const text = isOpen ? `- ${field.text}` : field.text;
-    return { ...field, text, label: before && isLabel(before) ? before.text : '' };
+    // "High" between a value and its range is the value's mark.
+    const isMark = hasValue && before?.kind === 'mark' && !before.partOf;
+    return { ...field, text, label: before && !isMark && isLabel(before) ? before.text : '' };
   });
 }
 

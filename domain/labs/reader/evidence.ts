@@ -12,6 +12,8 @@ import { isBandLabel, isKnown } from './words';
 const NEIGHBOURHOOD = 12;
 const EVERYDAY_UNIT = /^(?:kg|lbs?|cm|bpm|hours?|hrs?|days?)$/i;
 const MIN_SCALE_STEPS = 4;
+/** A bill gives a test's quantity, price and amount. */
+const MIN_INVOICE_FIGURES = 3;
 const MAX_WORDED_VALUE_LENGTH = 24;
 
 /** What speaks for a line being a lab result. */
@@ -45,7 +47,7 @@ function judgeNumber(
   if (fits || (range && (known || unit))) return 'sure';
   if (value.runsOn) return !known && value.unit.includes('/') ? 'possible' : 'no';
   if (headed && (known || unit || range)) return 'sure';
-  if (known && !unit) return 'sure';
+  if (known && !unit && row.main.values.length < MIN_INVOICE_FIGURES) return 'sure';
   const isLoneDecimal =
     /[.,]/.test(value.text) && row.main.values.length === 1 && !isBandLabel(row.name);
   return known || unit || range || (headed && isLoneDecimal) ? 'possible' : 'no';

@@ -75,6 +75,20 @@ const SAME_TWO_RESULTS = {
                   mg/dL      mmol/L
     Reference     70-99      135-145
     2026-03-17    105        140`,
+  'a label on every line': `
+    Test: Glucose
+    Result: 105
+    Units: mg/dL
+    Reference range: 70-99
+
+    Test: Sodium
+    Result: 140
+    Units: mmol/L
+    Reference range: 135-145`,
+  'bars between cells that do not line up': `
+    | Test | Previous result | Value | Unit | Range |
+    | Glucose | 92 | 105 | mg/dL | 70-99 |
+    | Sodium | 138 | 140 | mmol/L | 135-145 |`,
   'a sentence': 'Labs: Glucose 105 mg/dL (70-99); Sodium 140 mmol/L (135-145).',
 };
 
@@ -87,6 +101,7 @@ test.each([
   ['Parameter     Vorwert       Ergebnis      Einheit       Referenz', 'Glukose       '],
   ['Prueba        Anterior      Resultado     Unidades      Referencia', 'Glucosa       '],
   ['项目          上次结果      结果          单位          参考范围', '葡萄糖        '],
+  ['项  目        上  次        结  果        单  位        参  考  值', '葡萄糖        '],
   ['檢驗項目      前次結果      結果          單位          參考範圍', '飯前血糖      '],
   ['जाँच           पिछला         परिणाम        इकाई          सीमा', 'ग्लूकोज         '],
 ])('understands the headings "%s"', (headings, name) => {
@@ -123,6 +138,12 @@ test('joins a wrapped word that makes a name another test', () => {
 
     Glucose      105    mg/dL    70-99`;
   expect(resultsIn(report)).toEqual(['Bilirubin (Direct): 0.2 mg/dL [, 0.3]', GLUCOSE]);
+});
+
+test('does not take the last word of a widely spaced name for an abbreviation', () => {
+  expect(resultsIn('TESTOSTERONE  FREE    11.2    pg/mL')).toEqual([
+    'TESTOSTERONE FREE: 11.2 pg/mL',
+  ]);
 });
 
 test('keeps an abbreviation out of the middle of a wrapped name', () => {
@@ -163,6 +184,14 @@ test('takes the normal band from a range of several lines', () => {
     Vitamina D    18,7         ng/mL       Déficit: <20
                                            Suficiencia: 30 - 100`;
   expect(resultsIn(report)).toEqual(['Vitamina D: 18.7 ng/mL [30, 100]']);
+});
+
+test("does not take a value's mark for the label of a band", () => {
+  const report = `
+    Test             Result            Reference          Unit
+    Triglycerides    161       High    <150 Normal        mg/dL
+                                       150-199 Borderline`;
+  expect(resultsIn(report)).toEqual(['Triglycerides: 161 mg/dL [, 150]']);
 });
 
 test('takes none of the ranges for the phases of a cycle', () => {

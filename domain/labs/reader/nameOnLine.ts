@@ -23,12 +23,15 @@ function endOfNames(columns: Column[]): number {
 
 /** The test's abbreviation, when it has a cell of its own. */
 function codeAmong(words: PlacedField[]): PlacedField | undefined {
-  const short = words.find(({ text }) => ABBREVIATION.test(text));
-  const isBesideName = words.some(
-    (word) => word !== short && (CHINESE_OR_HINDI.test(word.text) || isKnownCell(word)),
-  );
-  const headed = words.find(({ role, text }) => role === 'code' && ABBREVIATION.test(text));
-  return headed ?? (isBesideName ? short : undefined);
+  const short = words.filter(({ text }) => ABBREVIATION.test(text));
+  // "FREE" after "TESTOSTERONE" is as short, but is no name by itself.
+  const isBesideItsName = (code: PlacedField): boolean =>
+    words.some(
+      (word) =>
+        word !== code &&
+        (CHINESE_OR_HINDI.test(word.text) || (isKnownCell(word) && isKnownCell(code))),
+    );
+  return short.find(({ role }) => role === 'code') ?? short.find(isBesideItsName);
 }
 
 function nameAmong(words: PlacedField[]): Cell | null {

@@ -1,7 +1,7 @@
 import { spacing } from '@/domain/documents/spans';
 import { withCode } from './nameOnLine';
 import type { Entry, NamedRow, Row } from './types';
-import { couldBeName, isKnown, isRangeLabel } from './words';
+import { couldBeName, headingRole, isKnown, isRangeLabel } from './words';
 import { continuesAbove, continuesBelow, joinLines, type Setting } from './wrapping';
 
 /** In text heights. */
@@ -36,11 +36,17 @@ function namingEntry({ main, above }: Row): Entry {
   return named.findLast((entry) => isKnown(nameOf(entry))) ?? named[0] ?? main;
 }
 
+/** "Units:" or "Reference range:" under a value that has none on its own line. */
+function labelsWhatIsMissing(label: string, { bands, unit }: Entry): boolean {
+  return (
+    (bands.length === 0 && isRangeLabel(label)) || (unit === '' && headingRole(label) === 'unit')
+  );
+}
+
 function nameRow(row: Row, betweenRows: number): NamedRow {
   const entries = entriesOf(row);
   const naming = namingEntry(row);
   const kept = new Set([naming, row.main]);
-  const lacksRange = row.main.bands.length === 0;
   let name = nameOf(naming);
 
   const settingOf = (a: Entry, b: Entry): Setting => ({
@@ -61,7 +67,7 @@ function nameRow(row: Row, betweenRows: number): NamedRow {
       const longer = isClose ? longerName(nameOf(entry), settingOf(lastNamed, entry)) : null;
       const isOther =
         spacing(last.line, entry.line) > MAX_ROW_SPACING ||
-        (couldBeName(nameOf(entry)) && !(lacksRange && isRangeLabel(nameOf(entry))));
+        (couldBeName(nameOf(entry)) && !labelsWhatIsMissing(nameOf(entry), row.main));
       if (!longer && isOther && index > outwards.indexOf(row.main)) return;
       if (longer) [name, lastNamed] = [longer, entry];
       if (longer || hasFigures(entry)) kept.add(entry);

@@ -57,12 +57,14 @@ const isAside = ({ kind }: Field): boolean => kind === 'unit' || kind === 'mark'
 /** Gives each field a column, keeping their order, at the least total cost. */
 export function placeUnderHeadings({ fields, line }: Strip, columns: Column[]): PlacedField[] {
   let placings: Placing[] = [];
+  // Bars part cells that need not line up with their headings.
+  const isUnaligned = fields.length === columns.length && line.cells[0]?.text.includes('|');
   fields.forEach((field, position) => {
     const previous = fields[position - 1];
     const sharing = previous && !goTogether(previous, field) ? SHARED_COLUMN : 0;
     let cheapestToLeft: Placing | undefined;
     placings = columns.map((column, index) => {
-      const own = costOf(field, column, line.height);
+      const own = isUnaligned ? Math.abs(index - position) : costOf(field, column, line.height);
       const [same, toLeft] = [placings[index], cheapestToLeft];
       if (!same) return { cost: own, column };
       if (!toLeft || same.cost < toLeft.cost) cheapestToLeft = same;

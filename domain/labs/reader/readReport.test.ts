@@ -186,6 +186,12 @@ describe('photos', () => {
     ]);
   });
 
+  test('marks a range of which only one bound has decimals', () => {
+    expect(readPhotographed(`${COLLECTED}MCH    30.4    pg    27.0-335`)).toMatchObject([
+      { doubts: ['unclearText'] },
+    ]);
+  });
+
   test('marks a high value that lacks the mark that other high values have', () => {
     const report = `${COLLECTED}${GLUCOSE_LINE}\nUrea       52 H   mg/dL    15-45`;
     expect(readPhotographed(report)).toMatchObject([{ doubts: ['unclearText'] }, { doubts: [] }]);

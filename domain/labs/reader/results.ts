@@ -3,7 +3,7 @@ import { splitName } from '../cells';
 import { identify } from '../identity';
 import { parseNumber } from '../numbers';
 import { looksLikeRange, numbersOf, splitRange } from '../range';
-import { isUnit } from '../units/recognise';
+import { isUnit, unitMeanings } from '../units/recognise';
 import { splitValue } from '../value';
 import { entriesOf } from './names';
 import { partForSex, type Sex } from './sex';
@@ -88,6 +88,9 @@ function bandFor(value: Value, { values, bands }: Entry): Band | undefined {
 export const biomarkerOf = ({ row, unit }: Result): string | null =>
   identify({ name: splitName(row.name).name, unit }).biomarkerId;
 
+const isCountBeside = (other: Result, first: Result): boolean =>
+  first.unit === '%' && unitMeanings(other.unit)[0]?.kind === 'count/volume';
+
 /** A second unit repeats the result, unless it makes it another biomarker, as a count does a percentage. */
 function otherBiomarkers(first: Result): Result[] {
   const { row } = first;
@@ -102,7 +105,10 @@ function otherBiomarkers(first: Result): Result[] {
           range: bandFor(value, entry)?.text ?? '',
         })),
     )
-    .filter((other) => ![null, biomarkerOf(first)].includes(biomarkerOf(other)))
+    .filter(
+      (other) =>
+        isCountBeside(other, first) || ![null, biomarkerOf(first)].includes(biomarkerOf(other)),
+    )
     .slice(0, 1);
 }
 

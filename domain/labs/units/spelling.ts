@@ -18,7 +18,7 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\/100 ?\{[^}]*\}$/, '/100cells'],
   [/\{[^}]*\}/g, ''],
   // What the amount is a share of, or how it was found.
-  [/\(calc\.?\)$/, ''],
+  [/\(calc\.?\)$|(?: a)? \(?37 ?°c\)?$/, ''],
   [/(?<=[%gl]) ?(?:of |de |d\. )?(?:total )?(?:[ck]r(?:ea[a-z]*)?|hg?b|h2o)\.?$/, ''],
   [/(?<=%|mol) ?\(?(?:ngsp|dcct|ifcc)\)?$/, ''],
   // The first hour of a sedimentation rate.
