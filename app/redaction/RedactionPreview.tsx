@@ -57,10 +57,14 @@ export function RedactionPreview({
     await onConfirm({ texts: outputs as ConfirmedText[], summaryIds });
   });
 
+  const fullScreen = length > LONGEST_IN_A_CARD || texts.length > MOST_TEXTS_IN_A_CARD;
+  // They go where they are in view without scrolling: above a long text, below a short one.
+  const caveats = <Caveats provider={provider} hasText={length > 0} />;
+
   return (
     <Dialog
       title={t('redaction.title')}
-      fullScreen={length > LONGEST_IN_A_CARD || texts.length > MOST_TEXTS_IN_A_CARD}
+      fullScreen={fullScreen}
       dirty={review.edited}
       onClose={onClose}
       footer={
@@ -82,6 +86,7 @@ export function RedactionPreview({
           text={t('redaction.tooLong', { limit: format.number(MAX_PREVIEW_LENGTH) })}
         />
       )}
+      {fullScreen && caveats}
       {!review.drafts && <Loading label={t('redaction.checking')} />}
       {review.drafts?.map((draft, index) => (
         <DraftEditor
@@ -94,8 +99,8 @@ export function RedactionPreview({
           onEditEnd={review.checkEdits}
         />
       ))}
+      {!fullScreen && caveats}
       <SummaryChips summaries={summaries} removedIds={removedIds} onChange={setRemovedIds} />
-      <Caveats provider={provider} hasText={length > 0} />
     </Dialog>
   );
 }

@@ -30,7 +30,7 @@ export function SummaryChips({ summaries, removedIds, onChange }: Props): ReactN
             <Pill
               key={id}
               label={label}
-              icon={kept ? 'checkmark' : 'add'}
+              icon={kept ? undefined : 'add'}
               selected={kept}
               onPress={() =>
                 onChange(kept ? [...removedIds, id] : removedIds.filter((other) => other !== id))

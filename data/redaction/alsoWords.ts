@@ -5,7 +5,7 @@ export const ALSO_WORDS: Vocabulary = {
   en: `autumn binder bill bob brandy camel carol cherry chuck colon daisy dawn dolly drew fern
     frank gene ginger grace grant hazel holly iris ivy jack jasmine joy kale kin lance lily lolly
     lorry mark misty nick olive pat patty pearl penny ray rob ruby ruddy sage sandy serenity
-    sherry stormy sue summer telly violet wan woody`,
+    sherry stormy sue summer telly violet wan woody sunny rusty dusty`,
   fr: `aminé amande aurore brune carie cerise conception cristal fontaine grâce harmonie maxi
     mélodie nickel pépin pierre prudence renard robinet selle urbain violette`,
   de: `busch ernst gärtner hahn halle harmonie helm hirsch kater keller kern kiefer lippe melodie

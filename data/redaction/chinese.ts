@@ -22,7 +22,8 @@ export const BEFORE_A_NAME: Vocabulary = {
     老公 老婆 丈夫 妻子 爱人 老伴 儿子 女儿 孩子 宝宝 哥 姐 弟 妹 爷爷 奶奶 外公 外婆 姥姥 姥爷
     婆婆 公公 岳母 岳父 孙子 孙女 舅舅 叔叔 阿姨 朋友 闺蜜 同事 同学 室友 邻居 老板 教练 找 发给
     告诉 联系 男朋友 女朋友 男友 女友 对象 媳妇 先生 太太 嫂子 姐夫 女婿 儿媳 侄子 侄女 外甥 外孙
-    姑姑 姑妈 姨妈 小姨 表姐 表哥 领导 保姆 护工`,
+    姑姑 姑妈 姨妈 小姨 表姐 表哥 领导 保姆 护工 问问 术者 助手 其妻 其夫 其子 其女 其母 其父
+    兹证明 陪护人 联系人`,
 };
 
 export const AFTER_A_NAME: Vocabulary = {
@@ -52,7 +53,7 @@ export const AFTER_A_MEDICAL_NAME: Vocabulary = {
 export const DRUG_ENDINGS: Vocabulary = {
   zh: `他汀 地平 沙坦 普利 洛尔 西林 沙星 西泮 西汀 列汀 列净 替尼 单抗 沙班 洛芬 洛韦 他韦 卡韦
     替丁 他定 米松 卡因 司特 格雷 司琼 曲林 普兰 瑞洛 霉素 拉唑 康唑 硝唑 鲁肽 噻嗪 司汀 格列 氮平
-    唑仑 地尔 特罗 尼松 奈德 膦酸 匹林 培南 铂`,
+    唑仑 地尔 特罗 尼松 奈德 膦酸 匹林 培南 铂 拉嗪`,
 };
 
 /** Medical and everyday words that are spelt like names. */
@@ -71,7 +72,8 @@ export const NAME_LIKE_WORDS = `阿司匹林 阿斯匹林 布洛芬 华法林 �
   李子 查明 安全性 胡椒 科普 休克 多达 默契 纳米 银行卡 祖父母 马拉松 黄金周 夏威夷果 金字塔
   西门子 雷雨 雷阵雨 别提 朱砂 苏打 苏打水 高尔夫 卡布奇诺 罗非鱼 马齿苋 马铃薯 马蹄 安眠药 安宫
   金水宝 康复科 查房 查体 查出 查过 曾经 曾有 曾因 曾患 伊可新 美托洛尔 倍他司汀 阿立哌唑 奥氮平
-  曲美他嗪 利多卡因 罗红霉素 孟鲁司特 布地奈德 艾司唑仑 阿普唑仑`;
+  曲美他嗪 利多卡因 罗红霉素 孟鲁司特 布地奈德 艾司唑仑 阿普唑仑 曾予 曾于 曾行 曾在 曾用 麦氏点
+  青光眼 证明 优思明 妈富隆 达英 毓婷`;
 
 /** No given name has one of these. */
 export const NOT_IN_NAMES =
@@ -80,3 +82,7 @@ export const NOT_IN_NAMES =
 export const INTRODUCTIONS: Vocabulary = {
   zh: '我叫 他叫 她叫 名叫 名字叫 名字是',
 };
+
+/** Characters in the given names of recent decades, which the dictionary's names predate. */
+export const MODERN_GIVEN_CHARACTERS =
+  '涵轩梓萱睿怡欣妍彤琪宸昊皓诺桐婷悦瑶璇萌晗馨雯茜沐铭哲恺煜嘉佳雨诗梦思语乐朵';

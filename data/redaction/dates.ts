@@ -74,12 +74,11 @@ export const TENS_IN_WORDS: Vocabulary = {
 /** They make a date of the "3/5" that follows. */
 export const BEFORE_A_DAY: Vocabulary = {
   en: 'on since until till dated date dob born due scheduled_for booked_for appt appointment',
-  fr: `le du au depuis date rdv lundi mardi mercredi jeudi vendredi samedi dimanche`,
-  de: 'am vom bis seit zum den dem ab datum ed termin montag dienstag mittwoch donnerstag freitag',
-  es: 'el del al día fecha lunes martes miércoles jueves viernes sábado domingo',
-  hi: 'tarikh tareekh तारीख़ दिनांक',
+  fr: 'le du au depuis date rdv',
+  de: 'am vom bis seit zum den dem ab datum ed termin',
+  es: 'el del al día fecha',
+  hi: 'tarikh tareekh तारीख़ दिनांक दि तिथि',
   zh: '日期 于',
-  any: 'monday tuesday wednesday thursday friday saturday sunday',
 };
 
 export const AFTER_A_DAY: Vocabulary = { hi: 'ko को', zh: '日 号 那天' };
@@ -174,4 +173,11 @@ export const OTHER_MONTHS: Record<number, Vocabulary> = {
 /** They make a date of "2/14", but not of "7/10", which could be a score. */
 export const BEFORE_A_LATE_DAY: Vocabulary = {
   en: 'from by before after through starting started stopped seen admitted discharged drawn done',
+};
+
+export const WEEKDAYS: Vocabulary = {
+  en: 'monday tuesday wednesday thursday friday saturday sunday tue tues wed thu thur thurs fri',
+  fr: 'lundi mardi mercredi jeudi vendredi samedi dimanche',
+  de: 'montag dienstag mittwoch donnerstag freitag samstag sonntag',
+  es: 'lunes martes miércoles jueves viernes sábado domingo',
 };

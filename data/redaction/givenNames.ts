@@ -2,16 +2,21 @@
 import type { Vocabulary } from './vocabulary';
 
 export const MORE_GIVEN_NAMES: Vocabulary = {
-  es: `adoración águeda ainara ainhoa aitana aitor almudena amaia amparo angustias anunciación
-    arancha arantxa aránzazu arnau ascensión asier asunción azucena begoña belén beto candela
-    candelaria carme charo chelo chema chucho chus chuy citlali concha conchi cuca edurne encarna
-    encarnación estíbaliz eulalia fuensanta garbiñe gema goyo idoia iñaki inma inmaculada iratxe
-    itzel itziar josema josemi juanjo juanma juanra kike laia lalo leire loli lucho lupita
-    macarena maite mamen manoli manolo manu mariluz marisa maruja merche mireia montse nacho
-    naiara nando nekane nerea neus nieves noelia nuria paco pancho paqui paquita pepa pepe pepito
-    pili presentación puri purificación quique rafa reme rocío sagrario santi soraya tere toñi
-    toño trini txema unai uxía vicenta visitación xavi ximena xiomara xóchitl yadira yaiza yaretzi
-    yesenia yoli yuliana zaida`,
+  es: `adoración águeda ainara ainhoa aitana aitor almudena amaia amparo ángeles angustias
+    antonia anunciación araceli arancha arantxa aránzazu arnau ascensión asier asunción aurora
+    azucena begoña belén benita beto blanca candela candelaria carlota carme catalina celia charo
+    chelo chema chucho chus chuy citlali concha conchi consolación consuelo cuca dolores edurne
+    elvira emilia encarna encarnación esperanza estefanía estíbaliz estrella eugenia eulalia
+    felisa fermina francisca fuensanta garbiñe gema goyo gregoria guadalupe herminia idoia iñaki
+    inma inmaculada iratxe itzel itziar jacinta jimena josefa josefina josema josemi juana juanjo
+    juanma juanra kike laia lalo leire leonor lidia loli lorena lourdes lucho lupita luz macarena
+    maite mamen manoli manolo manu manuela maribel mariluz marisa marisol maruja mercedes merche
+    milagros mireia montse montserrat nacho naiara nando natividad nekane nerea neus nieves noelia
+    nuria olalla paco paloma pancho paqui paquita pepa pepe pepito piedad pilar pili presentación
+    puri purificación quique rafa rafaela ramona raquel reme rocío rosario sabela sagrario santi
+    socorro soledad soraya teodora tere tomasa toñi toño trini txema unai uxía vanesa vicenta
+    virtudes visitación xavi ximena xiomara xóchitl yadira yaiza yaretzi yesenia yoli yuliana
+    zaida`,
   de: `adelheid almut alois anke annegret anneliese annemarie antje bärbel bernd berthold birte
     bodo brunhilde burkhard christel dagmar detlef dieter dietmar dörte eberhard eckhard edeltraud
     edeltraut egon ekkehard elfriede elke elsbeth erna erwin ewald frauke friedhelm gabi gerd

@@ -35,7 +35,7 @@ export const AFTER_AN_EPONYM: Vocabulary = {
     equation rule triad virus fever cell cells diet method risk coma study trial catheter stain
     ataxia anemia effect dystrophy contracture angina aphasia encephalopathy node nodes
     questionnaire wort technique repair incision tube drain inventory gland duct ligament lesion
-    neuralgia`,
+    neuralgia pouch canal capsule membrane`,
   de: `syndrom krankheit test zeichen skala kriterien lymphom sarkom zyste fraktur klassifikation
     stadium operation katheter sonde drainage färbung versuch handgriff phänomen effekt positiv
     negativ typ grad tumor ödem neuralgie formel methode diät`,
@@ -60,6 +60,7 @@ export const BEFORE_AN_EPONYM: Vocabulary = {
     drenaje aguja pinza posición fórmula reflejo polígono ampolla esfínter trompa canal capa línea
     área lente tonómetro solución medio virus bacilo grado nivel dieta tendón carcinoma neuroma
     ataxia distrofia encefalopatía anillo colgajo plexo`,
+  en: 'circle_of pouch_of sphincter_of ligament_of loop_of bundle_of angle_of foramen_of',
 };
 
 /** A letter after these is no initial. */
@@ -70,10 +71,12 @@ export const LETTERED: Vocabulary = {
 };
 
 export const BEFORE_A_MEDICINE: Vocabulary = {
-  en: 'take takes taking took prescribed dose_of mg_of mg started_on switched_to allergic_to using inject',
-  fr: 'prends prend prendre pris sous prescrit prends_du mg_de',
-  de: 'nehme nehme_ich nimmt',
-  es: 'tomo toma tomar tomando tomé recetó recetaron tratamiento_con mg_de',
+  en: `take takes taking took prescribed dose_of mg_of mg started_on switched_to allergic_to
+    using inject switch_from switched_from switch_to pill tab cap inj syp`,
+  fr: 'prends prend prendre pris sous prescrit prends_du mg_de passe_de passer_de pilule',
+  de: 'nehme nehme_ich nimmt pille',
+  es: `tomo toma tomar tomando tomé recetó recetaron tratamiento_con mg_de cambio_de píldora
+    anticonceptivo`,
 };
 
 /** The stems of generic drug names, and the endings of clinical words. */
@@ -121,15 +124,18 @@ export const MEDICINES = `abilify actos adalat adderall adiro advair advil aldac
   zepbound zestril zetia zithromax zocor zofran zoloft zyloric zyprexa zyrtec`;
 
 export const MEDICAL_WORDS: Vocabulary = {
-  any: `alt ast alp ggt ldl hdl tsh crp esr egfr gfr bun psa inr hrv rhr bmi ecg ekg eeg mri mrt irm tac
-    ct pet cbc mcv mch rdw iga igg igm ige anca cea copd epoc gerd ibs pcos adhd hiv vih hpv uti
-    cpap dexa rem covid sars hb rr bp keto paleo yoga pilates zumba cardio omega alfa alpha beta gamma
-    delta anti aloe ginkgo ginseng senna arnica valeriana ashwagandha moringa chia quinoa kefir
-    candida salmonella listeria giardia chlamydia klebsiella pseudomonas escherichia coli pylori
-    aureus herpes zoster lupus angina aura aorta vena cava colon retina cornea tibia fibula ulna
-    patella mamma fascia vertigo tinnitus rosacea alopecia apnea edema eczema asthma asma malaria
-    dengue rubella diabetes mellitus ferritin albumin bilirubin cortisol biotin lipase amylase urea
-    serum plasma zinc selen magnesium calcium max min oral nasal renal vital lateral distal basal`,
+  any: `alt ast alp ggt ldl hdl tsh crp esr egfr gfr bun psa inr hrv rhr bmi ecg ekg eeg mri mrt
+    irm tac ct pet cbc mcv mch rdw iga igg igm ige anca cea copd epoc gerd ibs pcos adhd hiv vih
+    hpv uti cpap dexa rem covid sars hb rr bp keto paleo yoga pilates zumba cardio omega alfa
+    alpha beta gamma delta anti aloe ginkgo ginseng senna arnica valeriana ashwagandha moringa
+    chia quinoa kefir candida salmonella listeria giardia chlamydia klebsiella pseudomonas
+    escherichia coli pylori aureus herpes zoster lupus angina aura aorta vena cava colon retina
+    cornea tibia fibula ulna patella mamma fascia vertigo tinnitus rosacea alopecia apnea edema
+    eczema asthma asma malaria dengue rubella diabetes mellitus ferritin albumin bilirubin
+    cortisol biotin lipase amylase urea serum plasma zinc selen magnesium calcium max min oral
+    nasal renal vital lateral distal basal shigella brucella bartonella legionella moraxella
+    serratia yersinia borrelia rickettsia nocardia neisseria proteus haemophilus clostridium
+    aspergillus leishmania treponema pneumocystis ulcus arteria nervus musculus ligamentum inj syp`,
   en: 'blood heart liver kidney sleep pain fever cough rash sugar iron pulse stroke cancer normal',
   de: 'fieber husten schnupfen zucker eisen puls leber niere lunge magen bauch rücken blut befund krebs becken mio',
   es: 'dolor fiebre tos sangre orina hierro mama alta',
@@ -141,10 +147,10 @@ export const MEDICAL_WORDS: Vocabulary = {
 /** The ends of ordinary words. They tell a clinical term that no list has from a rare name. */
 export const WORD_ENDINGS: Vocabulary = {
   en: `tion tions sion ment ments ness ings ity ities ical ous ive ives ular ary ory oid ated
-    ized ised ase ases ide ides`,
+    ized ised ase ases ide ides acial inal eal`,
   fr: 'tion tions ique iques aire aires ite ites ose ome ienne euse ement isme ase',
   es: `ción ciones sión miento dad ico ica icos icas ivo iva ivos ivas oso osa oma omas ismo ario
-    aria ular ales ares oide encia ancia asa ina inas ato`,
+    aria ular ales ares oide encia ancia asa ina inas ato acial inal eal`,
   any: 'ae ium eum ensis',
 };
 

@@ -14,9 +14,9 @@ export const TITLES: Vocabulary = {
 /** Titles that are also units, abbreviations or everyday words. */
 export const DOUBTFUL_TITLES: Vocabulary = {
   en: 'ms miss mx doc sir dame rev nurse',
-  fr: 'm pr',
-  de: 'hr fr mag prim oa',
-  es: 'sr don doña lic',
+  fr: 'm pr doc',
+  de: 'hr fr mag prim oa doc',
+  es: 'sr don doña lic doc',
   hi: 'sri ms miss',
 };
 
@@ -45,7 +45,7 @@ export const NAME_LABELS: Vocabulary = {
     paciente médico médica facultativo responsable responsable_clínico solicitante peticionario
     tratante remitente cirujano por firmado firma fdo tutor acompañante titular contacto elaboró
     revisó validó derechohabiente asegurado anestesista anestesiólogo ayudante enfermera testigo`,
-  hi: 'naam नाम मरीज़ रोगी चिकित्सक हस्ताक्षर अभिभावक',
+  hi: 'naam नाम मरीज़ रोगी चिकित्सक हस्ताक्षर अभिभावक पिता पति माता पत्नी परिजन संरक्षक',
 };
 
 /** "Drug name:" and "Nom du test :" name no person. */
@@ -57,11 +57,13 @@ export const NAMED_THINGS: Vocabulary = {
 /** A name follows these for certain. */
 export const INTRODUCTIONS: Vocabulary = {
   en: `my_name_is my_name's her_name_is his_name_is last_name_is first_name_is surname_is
-    maiden_name_is patient_name s/o d/o`,
-  fr: `m'appelle mon_nom_est mon_prénom_est me_nomme prénommé prénommée soussigné soussignée`,
-  de: 'ich_heiße mein_name_ist gez',
-  es: 'me_llamo mi_nombre_es me_apellido mi_apellido_es fdo',
-  hi: 'mera_naam mera_nam uska_naam unka_naam मेरा_नाम उसका_नाम उनका_नाम अपना_नाम',
+    maiden_name_is patient_name s/o d/o under_the_name goes_by`,
+  fr: `m'appelle mon_nom_est mon_prénom_est me_nomme prénommé prénommée soussigné soussignée
+    au_nom_de`,
+  de: 'ich_heiße mein_name_ist gez auf_den_namen',
+  es: 'me_llamo mi_nombre_es me_apellido mi_apellido_es fdo a_nombre_de',
+  hi: `mera_naam mera_nam uska_naam unka_naam मेरा_नाम उसका_नाम उनका_नाम अपना_नाम भवदीय भवदीया
+    प्रार्थी`,
 };
 
 /** Carers, roles and greetings: a name often follows. */
@@ -71,24 +73,24 @@ export const PERSON_CUES: Vocabulary = {
     neurologist coach trainer carer caregiver named name_is i'm im i_am this_is call_me dear hi
     hello hey thanks regards sincerely cheers signed seen_by referred_by signed_by spoke_to
     talked_to endo gyno obgyn derm rheum psychiatrist psychologist counsellor counselor
-    chiropractor osteopath nutritionist receptionist manager told tell ask asked texted
-    according_to`,
+    chiropractor osteopath nutritionist receptionist manager told tell ask asked texted chemist
+    me_and`,
   fr: `bébé enfant patient patiente médecin généraliste infirmier infirmière kiné pharmacien
     pharmacienne cardiologue gynéco gynécologue interne confrère née s'appelle nommé nommée
     je_suis moi_c'est ici cher chère bonjour salut merci cordialement confraternellement signé
-    ostéo dermato endocrino psy dentiste sage_femme diététicienne selon d'après`,
+    ostéo dermato endocrino psy dentiste sage_femme diététicienne bises bisous amitiés`,
   de: `baby kind patient patienten patientin pat hausarzt hausärztin arzt ärztin oberarzt
     oberärztin chefarzt hebamme pfleger therapeutin heißt namens ich_bin hier_ist liebe lieber
     hallo danke gruß grüße grüßen lg vg mfg physio therapeut apotheker apothekerin zahnarzt
-    zahnärztin frauenärztin kardiologe kardiologin betreuer betreuerin laut`,
+    zahnärztin frauenärztin kardiologe kardiologin betreuer betreuerin`,
   es: `mujer jefe bebé niño niña paciente médico médica enfermero enfermera matrona fisio
     cardiólogo cardióloga endocrino se_llama llamado llamada soy estimado estimada querido querida
     hola gracias saludos saludo atentamente atte firmado endocrina ginecóloga ginecólogo psicóloga
-    psicólogo nutrióloga nutricionista dentista pediatra cuidadora farmacéutica según`,
+    psicólogo nutrióloga nutricionista dentista pediatra cuidadora farmacéutica abrazo besos`,
   hi: `naam main namaste मरीज़ रोगी नर्स नाम मैं नमस्ते प्रिय धन्यवाद मंत्री प्रधानमंत्री
     मुख्यमंत्री राष्ट्रपति अध्यक्ष सचिव अधिकारी नेता निदेशक लेखक कवि गुरु राजा रानी बाबा न्यायाधीश
     वकील विधायक सांसद प्रवक्ता अभिनेता अभिनेत्री गायक खिलाड़ी कप्तान पत्रकार शिक्षक राज्यपाल
-    आयुक्त अधीक्षक प्रबंधक सरपंच`,
+    आयुक्त अधीक्षक प्रबंधक सरपंच chemist`,
 };
 
 /** What people do and things don't, and the honorifics and degrees that follow a name. */
@@ -107,19 +109,21 @@ export const AFTER_A_SUBJECT: Vocabulary = {
   en: 'is has was had got gets needs keeps who and_i',
   fr: `a est avait fait qui et_moi m'a`,
   de: 'hat ist hatte war und_ich will',
-  es: 'tiene tuvo está lleva y_yo',
+  es: 'tiene tuvo está lleva y_yo me',
   hi: 'ko ka ki ke को का की के',
 };
 
 /** They join the parts of a name. */
 export const PARTICLES: Vocabulary = {
-  any: 'de del della des la las los le du da dos di van von der ter al el bin ibn zur d l i',
+  any: `de del della des la las los le du da dos di van von der ter al el bin ibn zur d l i den
+    dem ten ma`,
 };
 
 export const SURNAME_ENDINGS: Vocabulary = {
-  any: `sson sen dottir ov ova ev eva sky ski ska cki cka wicz czyk enko chuk vich ovic evic escu poulos
-    akis yan oglu zadeh elli etti ucci mann meier meyer berg berger stein inen moto mura yama shita
-    kawa zawa guchi wala swamy krishnan`,
+  any: `sson sen dottir ov ova ev eva sky ski ska cki cka wicz czyk enko chuk vich ovic evic escu
+    poulos akis yan oglu zadeh elli etti ucci mann meier meyer berg berger stein inen moto mura
+    yama shita kawa zawa guchi wala swamy krishnan hauser huber bauer hofer maier mayer qvist
+    strom ndez guez`,
 };
 
 /** They end a name on a letterhead or under a signature. */
@@ -134,9 +138,11 @@ export const NOT_NAMES: Vocabulary = {
   de: `abteilung klinik klinikum praxis station facharzt fachärztin assistenzarzt assistenzärztin
     stationsarzt stationsärztin chefärztin direktor leiter leitender kolleginnen oa med univ priv datum
     telefon montag dienstag mittwoch donnerstag freitag samstag sonntag`,
-  es: `servicio unidad sección departamento clínica centro complejo fundación instituto universitario
-    calle avda avenida ctra paseo edad sexo fecha domicilio dirección correo teléfono nhc dni nºcol
-    colegiado adjunto residente varón lunes martes miércoles jueves viernes sábado`,
+  es: `servicio unidad sección departamento clínica centro complejo fundación instituto
+    universitario calle avda avenida ctra paseo edad sexo fecha domicilio dirección correo
+    teléfono nhc dni nºcol colegiado adjunto residente varón lunes martes miércoles jueves viernes
+    sábado complexo hospitalario urgencias consultas`,
+  hi: 'abha aadhaar uhid दिनांक निवासी आयु लिंग मोबाइल',
 };
 
 /** Family and friends: a name follows even more often. */
@@ -201,4 +207,21 @@ export const SPEECH: Vocabulary = {
   es: 'dice dijo me_dijo me_dice cree piensa opina',
   hi: `ji ne_kaha ne_bola ne_bataya kehti kehta kehte bolti bolta keh_rahi keh_raha bol_rahi
     bol_raha कहती कहता बोली बोला बोले कह_रही कह_रहा`,
+};
+
+/** Things follow these as often as people do, so they only back up a listed name. */
+export const COMPANY: Vocabulary = {
+  en: `with w its it's`,
+  fr: `avec chez c'est`,
+  de: 'mit bei laut',
+  es: 'con',
+  hi: 'aur',
+};
+
+/** "La consulta de García" is a person's, where "la maniobra de García" is named after one. */
+export const BELONGINGS: Vocabulary = {
+  fr: `avis cabinet compte courrier dossier équipe lettre mail message nom numéro ordonnance part
+    réponse résultats secrétaire service`,
+  es: `agenda carta casa consulta correo equipo informe mensaje nombre opinión parte receta
+    resultados secretaria teléfono`,
 };

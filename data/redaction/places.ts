@@ -20,14 +20,14 @@ export const DOUBTFUL_STREET_AFTER_NAME: Vocabulary = {
 /** They come before a street's name: "rue Pasteur". */
 export const STREET_BEFORE_NAME: Vocabulary = {
   fr: 'rue avenue av bd bld boulevard impasse quai faubourg lieu_dit lotissement esplanade',
-  es: `calle avenida avda avd avinguda paseo pº passeig plaza pza plaça carretera ctra crta carrer rambla
-    travesía glorieta urbanización urb calzada calz colonia fraccionamiento callejón pasaje polígono
-    bulevar gran_vía prolongación`,
+  es: `calle avenida avda avd avinguda paseo pº passeig plaza pza plaça carretera ctra crta
+    carrer rambla travesía glorieta urbanización urb calzada calz colonia fraccionamiento callejón
+    pasaje polígono bulevar gran_vía prolongación blvd camí`,
   any: 'rua praça travessa viale piazza vicolo strada ul ulica',
 };
 
 export const DOUBTFUL_STREET_BEFORE_NAME: Vocabulary = {
-  fr: 'place allée chemin route cours square passage résidence cité villa hameau voie',
+  fr: 'place allée chemin route cours square passage résidence cité villa hameau voie r',
   de: 'straße platz',
   es: 'camino ronda vía privada cerrada circuito carrera barrio pl col',
   any: 'corso largo',
@@ -42,7 +42,7 @@ export const STREET_ENDINGS: Vocabulary = {
 /** With a number, each is part of an address on its own. */
 export const DWELLINGS: Vocabulary = {
   en: 'apt apartment suite flat_no po_box p.o._box psc house_no h.no plot_no',
-  fr: 'appartement bâtiment boîte_postale cedex',
+  fr: 'appartement bâtiment boîte_postale cedex appt',
   de: 'postfach hausnummer',
   es: 'apartado apartado_de_correos apdo depto dpto',
   hi: 'sector gali makan सेक्टर मकान फ़्लैट प्लॉट गली',
@@ -53,9 +53,9 @@ export const ADDRESS_PARTS: Vocabulary = {
   en: 'flat unit ste floor fl building bldg block room box plot phase cross main near opp no number',
   fr: 'appt bis ter étage bât escalier esc n',
   de: 'og stock top stiege nr',
-  es: `piso planta puerta pta portal bloque escalera
-    int interior km num número s col cp mz lote`,
-  hi: 'नंबर नं संख्या ब्लॉक फेज़ नई ज़िला पिन',
+  es: `piso planta puerta pta portal bloque escalera int interior km num número s col cp mz lote
+    sur norte oriente poniente lt manzana edificio edif casa fracc`,
+  hi: 'नंबर नं संख्या ब्लॉक फेज़ नई ज़िला पिन east west',
 };
 
 /** They end an address: "3º izquierda". */
@@ -65,7 +65,7 @@ export const ADDRESS_LABELS: Vocabulary = {
   en: 'address addr residence',
   fr: 'adresse domicile',
   de: 'anschrift wohnadresse straße',
-  es: 'dirección domicilio',
+  es: 'dirección domicilio dirección_postal domicilio_particular',
   hi: 'पता निवास',
 };
 
@@ -106,7 +106,8 @@ export const INSTITUTIONS: Vocabulary = {
   fr: 'hôpital clinique polyclinique chu chru centre_hospitalier ehpad institut pharmacie laboratoire',
   de: `klinik klinikum krankenhaus spital uniklinik uniklinikum universitätsklinikum universitätsklinik
     kreiskrankenhaus landeskrankenhaus praxis mvz apotheke`,
-  es: 'clínica sanatorio centro_de_salud centro_médico complejo_hospitalario fundación instituto farmacia',
+  es: `clínica sanatorio centro_de_salud centro_médico complejo_hospitalario fundación instituto
+    farmacia complexo_hospitalario complejo_asistencial consorcio_hospitalario`,
   hi: 'अस्पताल हॉस्पिटल क्लिनिक',
 };
 
@@ -124,4 +125,9 @@ export const HINDI_TOWNS = `दिल्ली मुंबई कोलका�
 export const STREET_OPENERS: Vocabulary = {
   de: `am im zum zur an_der an_den auf_der auf_dem in_der in_den hinter_der hinter_dem unter_den
     vor_dem bei_der`,
+};
+
+/** The name of a quarter follows, and may be any word: "col. centro". */
+export const QUARTERS: Vocabulary = {
+  any: 'col colonia barrio fracc urb quartier mohalla मोहल्ला ग्राम पोस्ट तहसील ज़िला',
 };

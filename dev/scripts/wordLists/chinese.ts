@@ -4,6 +4,8 @@ import { SURNAMES } from '@/data/redaction/chinese';
 import { groupBy } from '@/domain/collections';
 
 const LEAST_WORD_COUNT = 4;
+/** Below this count, two given-name characters that are tagged as a person are one. */
+const RARE_COUNT = 100;
 const LEAST_NAMES_WITH_A_CHARACTER = 3;
 const COMMON_FOREIGN_CHARACTERS = 300;
 const COMMON_GIVEN_CHARACTERS = 900;
@@ -68,9 +70,9 @@ const mainlySurnames = new Set(
 function isName(entry: Entry): boolean {
   const { word } = entry;
   if (!isPerson(entry) || word.length === 1) return false;
-  if (soundsForeign(word)) return true;
-  if (!hasSurname(entry) || word.length > 3) return false;
-  return mainlySurnames.has(word.charAt(0)) || (word.length === 3 && soundsGiven(word.slice(1)));
+  if (soundsForeign(word) || word.length === 3) return true;
+  if (entry.count < RARE_COUNT && word.length === 2 && soundsGiven(word)) return true;
+  return word.length === 2 && mainlySurnames.has(word.charAt(0));
 }
 
 export function chineseLists(): Record<string, Record<number, string>> {

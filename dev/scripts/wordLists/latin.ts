@@ -12,6 +12,7 @@ import { INDIAN_GIVEN_NAMES, INDIAN_SURNAMES } from '@/data/redaction/indianName
 import { termsOf } from '@/domain/redaction/text/patterns';
 import { foldTerm } from '@/domain/redaction/text/fold';
 import { soundOf } from '@/domain/redaction/text/sound';
+import { spellingWeights } from './spelling';
 
 const SOURCES = { en, fr, de, es };
 type Code = keyof typeof SOURCES;
@@ -82,8 +83,9 @@ const familiarSurnames = keysOf([
   ...fromFaker(HOME_LOCALES, (locale) => locale.person?.last_name),
   ...fromCompromise(/LastName/),
 ]);
+const worldGiven = keysOf(fromFaker(Object.values(allLocales), ({ person }) => person?.first_name));
 const allNames = keysOf([
-  ...fromFaker(Object.values(allLocales), ({ person }) => person?.first_name),
+  ...worldGiven,
   ...[en.lastnames.slice(0, US_SURNAMES), de.lastnames, es.lastnames, fr.firstnames].flat(),
   ...fromFaker(Object.values(allLocales), ({ person }) => person?.last_name),
 ]);
@@ -184,6 +186,12 @@ export function latinLists(): Record<string, Record<string, string>> {
       towns: listOf(towns.map(asPhrase)),
       countries: listOf(countries.map(asPhrase)),
     },
+    spelling: spellingWeights(
+      [...new Set([...familiarGiven, ...worldGiven])],
+      [...new Set(CODES.flatMap(spokenWords))].filter(
+        (key) => !isFamiliar(key) && !allNames.has(key),
+      ),
+    ),
     spokenWords: byLanguage((code) => listOf(spokenWords(code))),
     writtenWords: byLanguage((code) => listOf(writtenWords(code))),
     functionWords: {

@@ -16,6 +16,7 @@ const BASE_COST = {
 const RARE_SURNAME_COST = 9;
 const DOUBLE_SURNAME_COST = 4;
 const RARE_GIVEN_CHARACTER_COST = 12;
+const MODERN_GIVEN_CHARACTER_COST = 5;
 /** Taken off for each side on which a word such as "my daughter" or "says" stands. */
 const CUE_DISCOUNT = 3;
 /** Taken off in 我叫高峰, where even a common word is a name. */
@@ -28,6 +29,7 @@ const TITLE = new RegExp(oneOf(termsOf(chinese.TITLES_AFTER)), 'y');
 const hasCueBefore = precededBy(oneOf(termsOf(chinese.BEFORE_A_NAME)));
 const hasCueAfter = followedBy(oneOf(termsOf(chinese.AFTER_A_NAME, chinese.TITLES_AFTER)));
 const isIntroduced = precededBy(oneOf(termsOf(chinese.INTRODUCTIONS)));
+const opensClause = precededBy(`^|[^${HAN}]|[和跟给]`);
 const endsClause = followedBy(`(?![${HAN}])|今年`);
 
 function name(text: string, start: number, end: number, cost: number): Segment {
@@ -41,7 +43,10 @@ function name(text: string, start: number, end: number, cost: number): Segment {
 
 function givenCost(character: string): number {
   if (chinese.NOT_IN_NAMES.includes(character)) return Infinity;
-  return costsOf('givenCharacters').get(character) ?? RARE_GIVEN_CHARACTER_COST;
+  const cost = costsOf('givenCharacters').get(character) ?? RARE_GIVEN_CHARACTER_COST;
+  return chinese.MODERN_GIVEN_CHARACTERS.includes(character)
+    ? Math.min(cost, MODERN_GIVEN_CHARACTER_COST)
+    : cost;
 }
 
 export function surnameAt(text: string, start: number): { end: number; cost: number } | undefined {
@@ -78,7 +83,8 @@ function nicknames(text: string, start: number): Segment[] {
   if (first === second || '小阿'.includes(first)) {
     return [name(text, start, start + 2, BASE_COST.pet + givenCost(second))];
   }
-  if (!hasCueBefore(text, start) && !hasCueAfter(text, start + 2)) return [];
+  if (!opensClause(text, start) && !hasCueBefore(text, start) && !hasCueAfter(text, start + 2))
+    return [];
   return [name(text, start, start + 2, BASE_COST.givenOnly + givenCost(first) + givenCost(second))];
 }
 

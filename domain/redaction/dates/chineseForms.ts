@@ -16,6 +16,8 @@ export const CHINESE_FORMS: DateForm[] = [
   form(`(?:农历.{1,2}|[正冬腊]|[${ONE_TO_NINE}十]{1,2}(?=月初))月${LUNAR_DAY}`),
   // 2026年5月3日, 五月
   form(`(?<!\\d)(?:${YEAR})?${ANY_MONTH}(?: ?${ANY_DAY}(?: ?[日号]|(?!${UNIT}|[直起样])))?`),
+  // 至9日
+  form(`(?=\\d)(?<=[日号][至到~-])(?<day>${DAY})日`),
   // 23号, unless it is a house, a bed or a line
   form(
     `(?<![\\d十])${ANY_DAY}号(?![楼院线床门房室窗诊染])`,

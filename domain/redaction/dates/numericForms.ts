@@ -1,4 +1,4 @@
-import { AFTER_A_DAY, BEFORE_A_DAY, BEFORE_A_LATE_DAY } from '@/data/redaction/dates';
+import { AFTER_A_DAY, BEFORE_A_DAY, BEFORE_A_LATE_DAY, WEEKDAYS } from '@/data/redaction/dates';
 import { hasUnitAt, isQuantity, NUMBER_END, NUMBER_START, UNIT } from '../numbers/quantities';
 import type { Languages } from '../text/languages';
 import { anyOf, followedBy, precededBy, type Match } from '../text/patterns';
@@ -7,9 +7,10 @@ import { DAY, form, MONTH, type DateForm } from './form';
 const YEAR = '(?<year>(?:19|20)\\d\\d)';
 const SEPARATOR = ' ?[-/.|] ?';
 
-const hasCueBefore = precededBy(`${anyOf(BEFORE_A_DAY)}[\\s.,:]{0,3}(?:the )?`);
+const hasCueBefore = precededBy(`${anyOf(BEFORE_A_DAY, WEEKDAYS)}[\\s.,:]{0,3}(?:the )?`);
 const hasCueAfter = followedBy(` ?${anyOf(AFTER_A_DAY)}`);
 const hasRangeAfter = followedBy(' ?(?:-|bis|und) ?(?:zum )?\\d\\d?\\.\\d');
+const countsLymphNodes = precededBy('n[0-3][a-c]? ?\\(');
 const LATE_DAY = '(?:1[3-9]|2\\d|3[01])';
 const HAS_LATE_DAY = new RegExp(LATE_DAY);
 const hasWeakCueBefore = precededBy(`${anyOf(BEFORE_A_LATE_DAY)} `);
@@ -54,6 +55,7 @@ function isDayAndMonth(text: string, match: Match, languages: Languages): boolea
 
 /** German letters date a history as "Stent 11/19". A tablet's two strengths are round, as in 5/25. */
 function isMonthAndYear(text: string, match: Match, languages: Languages): boolean {
+  if (countsLymphNodes(text, match.start)) return false;
   if (isSignalled(text, match)) return true;
   const [month, year] = [Number(match.groups.month), Number(match.groups.year)];
   const isRound = month % 5 === 0 && year % 5 === 0;

@@ -28,7 +28,7 @@ function chineseNumber(written: string): number {
 
 function numberOf(written: string | undefined, words?: Map<string, number>): number | undefined {
   if (written === undefined) return undefined;
-  if (/^\d/.test(written)) return Number(written);
+  if (/^\d/.test(written)) return Number(written.replace('.', ''));
   return words?.get(written.replace(/[\s-]/g, ' ')) ?? chineseNumber(written);
 }
 

@@ -9,11 +9,11 @@ const ANY_DAY = `(?<day>${DAY_IN_DIGITS}|${anyOf(...words.DAYS_IN_WORDS)})${ORDI
 const MONTH_NAME = `(?<month>${anyOf(...words.MONTHS, ...words.SHORT_MONTHS)})`;
 
 const BEFORE_FULL_YEAR =
-  '\\.?(?:,?\\s?| (?:de|del|of|del ano|सन्?) |[/-])(?=(?:1[5-9]|20)\\d\\d|[dm])';
+  '\\.?(?:,?\\s?| (?:de|del|of|del ano|सन्?) |[/-])(?=(?:1\\.?[5-9]|2\\.?0)\\d\\d|[dm])';
 const BEFORE_SHORT_YEAR =
   "(?:\\.?,? ?'|[/.-]| (?=\\d\\d(?:[,.;)]\\s|\\.?$|\\n))|)(?=\\d\\d(?!\\d))";
 const YEAR_IN_WORDS = `${anyOf('deux_mille mille_neuf_cent dos_mil mil_novecientos')}(?:[ -]${anyOf(...words.DAYS_IN_WORDS, words.TENS_IN_WORDS)}){0,4}`;
-const THEN_YEAR = `(?:${BEFORE_FULL_YEAR}|${BEFORE_SHORT_YEAR})(?<year>\\d{4}|\\d\\d|${YEAR_IN_WORDS})${NUMBER_END}(?!${UNIT})`;
+const THEN_YEAR = `(?:${BEFORE_FULL_YEAR}|${BEFORE_SHORT_YEAR})(?<year>\\d\\.?\\d{3}|\\d\\d|${YEAR_IN_WORDS})${NUMBER_END}(?!${UNIT})`;
 
 const hasCueBefore = precededBy(`${anyOf(words.BEFORE_A_MONTH)}[ -]?`);
 const hasCueAfter = followedBy(` ${anyOf(words.AFTER_A_MONTH)}`);
@@ -59,6 +59,8 @@ export const LONE_FORMS: DateForm[] = [
   form(`(?=\\d)(?<=\\b(?:am|zum|dem|den) )(?<day>${DAY})\\.${PHRASE_END}`),
   // le 23, el día 23
   form(`(?=\\d)(?<=\\b(?:le|el|el dia) )(?<day>${DAY})(?:er)?${PHRASE_END}`),
+  // jueves 23
+  form(`(?=\\d)(?<=${anyOf(words.WEEKDAYS)} )(?<day>${DAY})${ORDINAL}?${PHRASE_END}`),
   // 23 तारीख
   form(`(?<day>${DAY_IN_DIGITS}) ?${anyOf('tarikh tareekh tarik तारीख़')}`),
 ];

@@ -1,5 +1,6 @@
 /** Names in Latin letters that the words before them announce. */
 import { isCapitalised, wordAfter, wordBefore, type Passage, type Word } from '../text/passage';
+import { isSpeltLikeAName } from '../text/spelling';
 import {
   DOUBTFUL_TITLES,
   fillsNameField,
@@ -32,7 +33,7 @@ function standsBesideTitle({ previous, gap }: Word): boolean {
 }
 
 function opensName(word: Word): boolean {
-  const next = wordAfter(word);
+  const next = word.next?.gap === "'" ? word.next : wordAfter(word);
   if (isInitial(word)) return word.key !== 'i' || !next;
   if (word.next?.gap === '-' && isCapitalised(word) && looksLikeName(word.next)) return true;
   if (isParticle(word) && next && (isParticle(next) || looksLikeName(next))) return true;
@@ -61,13 +62,18 @@ function couldOpenName(word: Word): boolean {
   );
 }
 
+/** "Herr Tag", "Mrs So". Inside a sentence, only a German "you" has a capital for another reason. */
+function isSmallWordAsName({ shape, gap, key, entry }: Word): boolean {
+  return shape === 'capital' && gap === ' ' && !entry.isReserved && !/^(?:i|sie|ih\w+)$/.test(key);
+}
+
 function followsTitle(passage: Passage, word: Word): boolean {
   const title = TITLES.endingAt(word.previous);
   if (!title || !standsBesideTitle(word)) return false;
   // "MR" is also a scan, and in "my doctor" and "meine Frau" the title is a plain noun.
   const isScan = title.key === 'mr' && title.shape === 'upper';
   const isNoun = title.key.length > 3 && followsDeterminer(passage, title);
-  if (!isScan && !isNoun) return couldOpenName(word);
+  if (!isScan && !isNoun) return couldOpenName(word) || isSmallWordAsName(word);
   if (isEponym(word) || word.entry.isMedical) return false;
   if (capitalsTell(passage) && opensName(word)) return true;
   return (
@@ -76,11 +82,12 @@ function followsTitle(passage: Passage, word: Word): boolean {
 }
 
 /** "Ms" is also milliseconds, and "M." a muscle. */
-function followsDoubtfulTitle({ languages }: Passage, word: Word): boolean {
-  const title = DOUBTFUL_TITLES.endingAt(word.previous, languages);
+function followsDoubtfulTitle(passage: Passage, word: Word): boolean {
+  const title = DOUBTFUL_TITLES.endingAt(word.previous, passage.languages);
   if (!title || !standsBesideTitle(word)) return false;
   if (title.shape === 'capital') return opensName(word) || (word.gap !== ' ' && couldBeName(word));
-  return wordBefore(title)?.shape !== 'number' && word.entry.isListed && meansNothingElse(word);
+  if (wordBefore(title)?.shape === 'number' || !meansNothingElse(word)) return false;
+  return word.entry.isListed || isSubject(passage, word);
 }
 
 function followsLabel(word: Word): boolean {
@@ -120,7 +127,10 @@ export function isHintedName(passage: Passage, word: Word): boolean {
       capitalsTell(passage) || word.gap !== ', ' ? !isEveryday : meansNothingElse(word);
     return couldBeName(word) && (isGiven || isUnusual);
   }
-  if ((isGiven || (isListed && followsRelative)) && meansNothingElse(word))
-    return word.key.length > 2;
+  if (meansNothingElse(word)) {
+    if (isGiven || (isListed && followsRelative)) return word.key.length > 2;
+    // Hindi words in Latin letters are spelt much like names.
+    if (!passage.languages.includes('hi') && isSpeltLikeAName(word.key)) return true;
+  }
   return isSubject(passage, word) && couldBeLowerCaseName(word) && (isGiven || !isEveryday);
 }

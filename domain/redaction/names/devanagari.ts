@@ -1,7 +1,7 @@
 /** Devanagari has no capitals, so a name shows only by its sound and its neighbours. */
 import { HINDI_INITIALS, HINDI_NAME_ENDINGS } from '@/data/redaction/indianNames';
 import { wordAfter, wordBefore, type Passage, type Word } from '../text/passage';
-import { oneOf, termsOf } from '../text/patterns';
+import { followedBy, oneOf, termsOf } from '../text/patterns';
 import { isFieldName } from '../text/phrases';
 import {
   actsLikeAPerson,
@@ -17,6 +17,9 @@ const MOST_WORDS = 4;
 const NAME_ENDING = new RegExp(`..${oneOf(termsOf(HINDI_NAME_ENDINGS))}$`);
 const SPELT_LETTERS = new RegExp(`^${oneOf(termsOf(HINDI_INITIALS))}{1,3}$`);
 const INSIDE_A_NAME = /^\.? ?$/;
+/** A bracket with a date, which is blanked by now. */
+const hasLifeDatesAt = followedBy(' ?\\( ?\\0');
+const AFTER_A_CUE = /^(?:\.? ?|,?\n\(?)$/;
 
 /** Some letters, such as के, are also function words. Those need their full stop. */
 function isInitial({ key, entry, next }: Word): boolean {
@@ -34,7 +37,7 @@ const endsPhrase = (word: Word): boolean => wordAfter(word)?.entry.isFunction ??
 
 function isAnnounced(word: Word): boolean {
   const cue = TITLES.endingAt(word.previous) ?? INTRODUCTIONS.endingAt(word.previous);
-  return fillsNameField(word) || (cue !== undefined && INSIDE_A_NAME.test(word.gap));
+  return fillsNameField(word) || (cue !== undefined && AFTER_A_CUE.test(word.gap));
 }
 
 function isNameAlone(passage: Passage, word: Word): boolean {
@@ -51,7 +54,7 @@ function opensPair(passage: Passage, word: Word, next: Word): boolean {
     return next.entry.isSurname || (meansNothingElse(next) && endsPhrase(next));
   if (word.entry.isOrdinary) return false;
   const isLikely = next.entry.isSurname || PERSON_CUES.endingAt(wordBefore(word)) !== undefined;
-  if (isLikely && endsPhrase(next)) return true;
+  if ((isLikely && endsPhrase(next)) || hasLifeDatesAt(passage.text, next.end)) return true;
   return (next.entry.isSurname || !next.entry.isGiven) && isNameAlone(passage, next);
 }
 

@@ -1,7 +1,14 @@
 import { wordAfter, type Passage, type Word } from '../text/passage';
 import { isFieldName } from '../text/phrases';
 import { isAnnouncedName, isHintedName } from './cued';
-import { AFTER_A_PERSON, DOUBTFUL_TITLES, fillsNameField } from './cues';
+import {
+  AFTER_A_PERSON,
+  DOUBTFUL_TITLES,
+  fillsNameField,
+  isLetter,
+  isNamesake,
+  RELATIVES,
+} from './cues';
 import {
   capitalsTell,
   couldBeName,
@@ -45,6 +52,7 @@ function isJoined({ previous, gap }: Word): boolean {
 
 function continuesInLowerCase(name: Name, word: Word): boolean {
   const { isListed, isSurname, isFunction, isReserved } = word.entry;
+  if (word.gap === '-' && name.first.shape === 'lower') return true;
   if (meansNothingElse(word) && (isSurname || (isListed && name.first.shape === 'lower')))
     return true;
   if (name.first.shape !== 'lower' || !lacksSurname(name) || isFunction || isReserved) return false;
@@ -55,8 +63,11 @@ function continuesInLowerCase(name: Name, word: Word): boolean {
 
 function continuesWithCapital(passage: Passage, name: Name, word: Word): boolean {
   const { isListed, isMedical } = word.entry;
-  if (!couldBeName(word)) return false;
-  if (isListed || word.gap === '-') return true;
+  // "Nieto" is a grandson, and a surname too.
+  if (!couldBeName(word))
+    return word.entry.isSurname && RELATIVES.startingAt(word) !== undefined && !isFieldName(word);
+  const followsInitials = name.isAnnounced && name.words.every(isInitial);
+  if (isListed || word.gap === '-' || followsInitials) return true;
   if (isFieldName(word) || isMedical || DOUBTFUL_TITLES.startingAt(word)) return false;
   if (isAbbreviation(word)) return name.isAnnounced || name.first.shape === 'upper';
   if (looksLikeName(word) || endsNameField(name, word)) return true;
@@ -86,6 +97,8 @@ function followsSurname(name: Name, word: Word): boolean {
 
 function opensUnannouncedName(passage: Passage, word: Word): boolean {
   if (isHintedName(passage, word)) return true;
+  const isDoubleName = word.next?.gap === '-' && !word.next.entry.isGiven;
+  if (isDoubleName && isLetter(passage) && isNamesake(word)) return false;
   if (!isLoneName(passage, word) && !opensNamePair(passage, word)) return false;
   return !namesACondition(passage, word) && !namesAMedicine(passage, word);
 }
@@ -108,6 +121,6 @@ function nameFromItsStart(passage: Passage, first: Word): Word[] {
 /** The words of the name in Latin letters that starts at `first`, if one does. */
 export function latinNameAt(passage: Passage, first: Word): Word[] {
   const name = nameFromItsStart(passage, first);
-  const signed = name.length > 1 ? [] : signedNameAt(passage, first);
-  return signed.length > 0 ? signed : name;
+  const signed = signedNameAt(passage, first);
+  return (signed.at(-1)?.end ?? 0) > (name.at(-1)?.end ?? 0) ? signed : name;
 }

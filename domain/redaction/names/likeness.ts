@@ -27,8 +27,9 @@ export function isInitial(word: Word): boolean {
   return shape === 'capital' && key.length === 1 && !LETTERED.has(previous?.key ?? '');
 }
 
-export function isParticle(word: Word): boolean {
-  return NAME_PARTICLES.has(word.key);
+/** As "van", and the folded "ª" of "M.ª José". */
+export function isParticle({ key, gap }: Word): boolean {
+  return NAME_PARTICLES.has(key) || (key === 'a' && gap === '.');
 }
 
 /** German gives every noun a capital, so there a capital says little. */

@@ -9,8 +9,16 @@ import {
   type Word,
 } from '../text/passage';
 import { followedBy, oneOf, precededBy, termsOf } from '../text/patterns';
-import { actsLikeAPerson, followsDeterminer, isSubject, speaks } from './cues';
-import { capitalsTell, isEponym, looksLikeName } from './likeness';
+import {
+  actsLikeAPerson,
+  followsDeterminer,
+  isLetter,
+  isNamesake,
+  isSubject,
+  keepsCompany,
+  speaks,
+} from './cues';
+import { capitalsTell, isEponym, isParticle, looksLikeName } from './likeness';
 
 /** Shorter words, and words in capitals up to this long, are mostly abbreviations. */
 const SHORT_WORD = 4;
@@ -42,32 +50,44 @@ function isWordUsedAsName(passage: Passage, word: Word): boolean {
   return capitalsTell(passage) && !isInHeading;
 }
 
+function isLoneSurname(passage: Passage, word: Word): boolean {
+  const { isSurname, isListed, isEveryday } = word.entry;
+  if (isEveryday || hasScoreAfter(passage.text, word.end)) return false;
+  if (passage.text.startsWith("'s ", word.end)) return true;
+  const isLikely = isListed || hasSurnameEnding(passage.text, word.end);
+  if (isLikely && keepsCompany(passage, word)) return true;
+  if (!capitalsTell(passage)) {
+    const previous = wordBefore(word);
+    if (!previous?.entry.isFunction || followsDeterminer(passage, word)) return false;
+    return isSurname || (isListed && previous.key === 'von');
+  }
+  if (isSurname) return true;
+  // A letter introduces its people. A rare name that it doesn't introduce is a brand or a method.
+  const isExpected = !isLetter(passage) || isSubject(passage, word);
+  return isLikely && isExpected && word.key.length >= SHORT_WORD;
+}
+
 function isCapitalisedName(passage: Passage, word: Word): boolean {
-  const { isGiven, isSurname, isListed, isOrdinary, isFunction } = word.entry;
+  const { isGiven, isOrdinary, isFunction } = word.entry;
   if (!looksLikeName(word) || isAbbreviation(word)) return false;
   if (actsLikeAPerson(passage, word))
     return isGiven || !(isFunction || followsDeterminer(passage, word));
   if (word.key.length < 3 || isEponym(word) || hasGradeAfter(passage.text, word.end)) return false;
-  if (isGiven) return !isOrdinary || isWordUsedAsName(passage, word);
-  if (word.entry.isEveryday || hasScoreAfter(passage.text, word.end)) return false;
-  if (passage.text.startsWith("'s ", word.end)) return true;
-  if (!capitalsTell(passage))
-    return (
-      isSurname && !followsDeterminer(passage, word) && wordBefore(word)?.entry.isFunction === true
-    );
-  return (
-    isSurname ||
-    (word.key.length >= SHORT_WORD && (isListed || hasSurnameEnding(passage.text, word.end)))
-  );
+  if ((word.entry.isSurname || !isGiven) && isLetter(passage) && isNamesake(word)) return false;
+  return isGiven ? !isOrdinary || isWordUsedAsName(passage, word) : isLoneSurname(passage, word);
 }
 
 function isLowerCaseName(passage: Passage, word: Word): boolean {
   const { isGiven, isListed, isOrdinary, isFunction, isReserved } = word.entry;
   if (isFunction || isReserved || (isOrdinary && !isListed)) return false;
   if (isEponym(word) || followsDeterminer(passage, word)) return false;
-  if (!isListed) return word.key.length > SHORT_WORD && speaks(passage, word);
+  if (!isListed) {
+    const followsArticle = word.previous !== undefined && isParticle(word.previous);
+    return word.key.length > SHORT_WORD && !followsArticle && speaks(passage, word);
+  }
   if (actsLikeAPerson(passage, word)) return isGiven || !isOrdinary;
-  return isGiven && !isOrdinary && word.key.length >= SHORT_WORD;
+  if (!isGiven || isOrdinary) return false;
+  return word.key.length >= SHORT_WORD || (word.key.length > 2 && keepsCompany(passage, word));
 }
 
 export function isLoneName(passage: Passage, word: Word): boolean {

@@ -23,11 +23,31 @@ import {
 const SHORT_TITLES = new Set(['dr', 'dra', 'mr', 'mrs', 'ms']);
 const BEFORE_A_DIAGNOSIS = new Set(termsOf('has have with hat habe an tiene tengo'));
 
+const MOST_WORDS = 5;
 const AND_WORDS = new Set(termsOf(AND));
 
 interface Person {
   identity: string;
   keys: string[];
+}
+
+/** A word that is no name alone belongs to one that it leads into: "Mª Ángeles", "Joy Anna Lee". */
+function leadsIntoName(word: Word): boolean {
+  const { isGiven, isSurname, isFunction, isReserved, isMedical } = word.entry;
+  if (isFunction || isReserved || isMedical) return false;
+  if (word.shape === 'devanagari') return isSurname || meansNothingElse(word);
+  return isCapitalised(word) && (isParticle(word) || (isGiven && !opensSentence(word)));
+}
+
+function withLeadingWords(name: Word[], earlierEnd: number): Word[] {
+  const [first] = name;
+  if (first?.gap === "'" && first.previous?.key === 'o') return [first.previous, ...name];
+  const word = first && wordBefore(first);
+  if (!word || word.start < earlierEnd || name.length >= MOST_WORDS || !leadsIntoName(word))
+    return name;
+  // In Hindi, what stands before a given name is likelier a trade or a title.
+  if (word.shape === 'devanagari' && first.entry.isGiven && !first.entry.isSurname) return name;
+  return withLeadingWords([word, ...name], earlierEnd);
 }
 
 function namesIn(passage: Passage): Word[][] {
@@ -36,7 +56,7 @@ function namesIn(passage: Passage): Word[][] {
     if (word.shape === 'number') continue;
     const name: Word[] =
       word.shape === 'devanagari' ? devanagariNameAt(passage, word) : latinNameAt(passage, word);
-    if (name.length > 0) names.push(name);
+    if (name.length > 0) names.push(withLeadingWords(name, names.at(-1)?.at(-1)?.end ?? 0));
     word = name.at(-1) ?? word;
   }
   return names;
@@ -44,13 +64,13 @@ function namesIn(passage: Passage): Word[][] {
 
 /** In "Luz y Chema", a given name vouches for the word on the other side of "and". */
 function companionsOf(passage: Passage, [word, ...rest]: Word[]): Word[] {
-  if (!word || rest.length > 0) return [];
+  if (!word?.entry.isGiven || rest.length > 0) return [];
   return [wordBefore, wordAfter].flatMap((neighbourOf) => {
     const link = neighbourOf(word);
     const other = link && AND_WORDS.has(link.key) ? neighbourOf(link) : undefined;
     if (other?.shape !== word.shape || isEponym(other) || namesAMedicine(passage, other)) return [];
     const { isGiven, isListed, isMedical, isReserved } = other.entry;
-    if (other.shape !== 'capital') return isListed && meansNothingElse(other) ? [other] : [];
+    if (other.shape === 'lower') return isListed && meansNothingElse(other) ? [other] : [];
     return meansNothingElse(other) || (isGiven && !isMedical && !isReserved) ? [other] : [];
   });
 }
@@ -73,8 +93,8 @@ function personCalled(name: Word[], people: Map<string, Person>): Person {
 
 /** Whether a word that is a name elsewhere in the text is that name here too. */
 function repeatsName(passage: Passage, word: Word): boolean {
-  const isDiagnosis = isEponym(word) && BEFORE_A_DIAGNOSIS.has(wordBefore(word)?.key ?? '');
-  if (isDiagnosis || namesACondition(passage, word)) return false;
+  const isDiagnosis = BEFORE_A_DIAGNOSIS.has(wordBefore(word)?.key ?? '');
+  if (isEponym(word) && (isDiagnosis || namesACondition(passage, word))) return false;
   if (!word.entry.isOrdinary) return true;
   return isCapitalised(word) && !(word.entry.isFunction && opensSentence(word));
 }

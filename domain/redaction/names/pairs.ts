@@ -36,7 +36,26 @@ function isGivenThenSurname(passage: Passage, { entry }: Word, next: Word): bool
   return next.entry.isSurname || (isOnlyAName(next) && !entry.isMedical && capitalsTell(passage));
 }
 
-/** "DUPONT Marie", "Toshiro Abiko". */
+/** "DUPONT Marie". The capitals mark the surname, even one that is an ordinary word. */
+function isSurnameInCapitals(word: Word, next: Word): boolean {
+  const { isFunction, isMedical, isReserved } = word.entry;
+  if (word.shape !== 'upper' || word.key.length < 4 || isFunction || isMedical || isReserved)
+    return false;
+  if (
+    !/^,? $/.test(next.gap) ||
+    !looksLikeName(next) ||
+    next.entry.isFunction ||
+    next.entry.isMedical
+  )
+    return false;
+  if (isOnlyAName(word))
+    return (
+      next.entry.isGiven || (next.entry.isListed && next.shape === 'capital' && isOnlyAName(next))
+    );
+  return next.gap === ' ' && next.shape === 'capital' && next.entry.isGiven && isOnlyAName(next);
+}
+
+/** "Dupont Marie", "Toshiro Abiko". */
 function isUnusualPair(passage: Passage, word: Word, next: Word): boolean {
   if (namesACondition(passage, next) || namesAMedicine(passage, next)) return false;
   if (next.entry.isGiven && isOnlyAName(next)) {
@@ -62,7 +81,8 @@ function isReversedName(word: Word, next: Word): boolean {
 function isInitialThenSurname(passage: Passage, word: Word, next: Word): boolean {
   const isUnit = wordBefore(word)?.shape === 'number' || /[°/.-]$/.test(word.gap);
   const surname = isInitial(next) && BETWEEN_INITIALS.test(next.gap) ? next.next : next;
-  if (isUnit || DOUBTFUL_TITLES.startingAt(word, passage.languages)) return false;
+  const isGrade = word.previous !== undefined && word.gap === ' ' && isEponym(word.previous);
+  if (isUnit || isGrade || DOUBTFUL_TITLES.startingAt(word, passage.languages)) return false;
   if (!surname || !AFTER_AN_INITIAL.test(surname.gap)) return false;
   if (!looksLikeName(surname) || isEponym(surname) || surname.entry.isFunction) return false;
   if (surname.entry.isListed) return true;
@@ -93,6 +113,7 @@ export function opensNamePair(passage: Passage, word: Word): boolean {
   if (!next) return false;
   if (word.shape === 'lower') return isLowerCasePair(word);
   if (isInitial(word)) return isInitialThenSurname(passage, word, next);
+  if (isSurnameInCapitals(word, next)) return true;
   if (!looksLikeName(word)) return false;
   if (isInitial(next)) return isNameThenInitial(passage, word, next);
   if (!looksLikeName(next)) return false;

@@ -1,10 +1,17 @@
 /** Names that their place in a letter gives away: in a signature, or before an age or birth date. */
 import * as cues from '@/data/redaction/nameCues';
-import { isCapitalised, type Passage, type Word } from '../text/passage';
+import { isCapitalised, wordBefore, type Passage, type Word } from '../text/passage';
 import { anyOf, followedBy } from '../text/patterns';
 import { isFieldName, phrases } from '../text/phrases';
-import { actsLikeAPerson } from './cues';
-import { couldBeName, isInitial, isParticle, looksLikeName } from './likeness';
+import { actsLikeAPerson, NAME_LABELS } from './cues';
+import {
+  capitalsTell,
+  couldBeName,
+  isInitial,
+  isParticle,
+  looksLikeName,
+  meansNothingElse,
+} from './likeness';
 
 const MOST_WORDS = 5;
 const CLOSINGS = phrases(cues.CLOSINGS);
@@ -32,6 +39,12 @@ function wordsWithCapitals(first: Word): Word[] {
   return words;
 }
 
+/** As on a form that has no colons: "Subscriber Yuki Hoshino". */
+function isCued(passage: Passage, first: Word): boolean {
+  const label = NAME_LABELS.endingAt(wordBefore(first), passage.languages);
+  return label !== undefined && label.key.length > 3 && capitalsTell(passage);
+}
+
 function hasRoleAfter({ next }: Word): boolean {
   const role = ROLES.startingAt(next);
   return role !== undefined && BEFORE_A_ROLE.test(next?.gap ?? '') && !isFieldName(role);
@@ -46,6 +59,7 @@ export function signedNameAt(passage: Passage, first: Word): Word[] {
 
   const endsLine = last.next?.gap !== ' ';
   if (endsLine && first.gap.includes('\n') && CLOSINGS.endingAt(first.previous)) return words;
+  if (isCued(passage, first) && words.some(meansNothingElse)) return words;
   if (!isInitial(first) && (!looksLikeName(first) || first.entry.isFunction)) return [];
   if (!words.some((word) => word.entry.isListed || isInitial(word))) return [];
   const isPerson =

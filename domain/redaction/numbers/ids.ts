@@ -26,11 +26,12 @@ const KNOWN_FORM = new RegExp(
 
 /** Letters and digits in groups, of which one of the first three has a digit. */
 const CODE =
-  '\\b(?:[a-z]{1,6}[-/]){0,2}[a-z]{0,8}\\d[a-z\\d]*(?:[-/.][a-z]{0,4}\\d[a-z\\d]*){0,6}(?:-[a-z]{1,3}\\b)?';
+  '\\b(?:[a-z]{1,6}[-/]){0,2}[a-z]{0,12}\\d[a-z\\d]*(?:[-/.][a-z]{0,4}\\d[a-z\\d]*){0,6}(?:-[a-z]{1,3}\\b)?';
+const CODE_PREFIX = /(?<=\b([A-Z]{1,4} ))/y;
 const ANY_CODE = new RegExp(CODE, 'g');
 const SPACED_CODE = new RegExp(`${CODE}(?: \\d{2,10}\\b(?!${UNIT})){0,6}`, 'y');
 
-const LINKING_WORDS = `is was card code est le de du ist lautet es el hai है कार्ड 是 为`;
+const LINKING_WORDS = `is was card code ends_in ending_in ending c'est est le de du ist lautet es el hai है कार्ड 是 为`;
 const hasLabelAt = precededBy(
   `${anyOf(ID_LABELS)}(?:[\\s.:#°=()-]|${anyOf(NUMBER_WORDS, LINKING_WORDS)}){0,9}`,
 );
@@ -47,25 +48,38 @@ const EVERYDAY_NUMBER = /^(?:(?:19|20)\d\d|\d+\.\d\d?|\d{2,3}[/-]\d{2,3}|\d{1,4}
 const ROUND_NUMBERS = /^(?:\d{0,5}00\b\D?)+$/;
 const UNLABELLED_FORMS = [
   /(?<![\d.])\d{7}/,
+  /^\d{4}(?!00)\d\d$/,
   /[a-z]-?\d{5}|\d{5}-?[a-z]/i,
   /^[A-Z]{2,5}[-/]?\d{4}/,
   /^[a-z]{5}\d{4}[a-z]$/,
   /^(?=.*\d{4})\d{2,}(?:-\d{2,}){2,}$/,
 ];
 
-function labelledEnd(text: string, { start }: Match): number | undefined {
-  if (!hasLabelAt(text, start) && !hasNumberWordAt(text, start)) return undefined;
-  SPACED_CODE.lastIndex = start;
-  const value = SPACED_CODE.exec(text)?.[0] ?? '';
-  const isId = digitCount(value) >= LEAST_DIGITS_AFTER_A_LABEL || /^[a-z]+-?\d{3}/.test(value);
-  return isId && !EVERYDAY_NUMBER.test(value) ? start + value.length : undefined;
+/** Where a labelled code starts, which may be at letters of its own: "ID: YIF 804 412". */
+function labelledStart({ text, cased }: Passage, { start }: Match): number | undefined {
+  if (hasLabelAt(text, start) || hasNumberWordAt(text, start)) return start;
+  CODE_PREFIX.lastIndex = start;
+  const prefix = CODE_PREFIX.exec(cased)?.[1];
+  return prefix && hasLabelAt(text, start - prefix.length) ? start - prefix.length : undefined;
 }
 
-function idIn({ text, cased }: Passage, code: Match): Range[] {
+function labelledCode(passage: Passage, code: Match): Range | undefined {
+  const start = labelledStart(passage, code);
+  if (start === undefined) return undefined;
+  SPACED_CODE.lastIndex = code.start;
+  const value = SPACED_CODE.exec(passage.text)?.[0] ?? '';
+  const isId = digitCount(value) >= LEAST_DIGITS_AFTER_A_LABEL || /^[a-z]+-?\d{3}/.test(value);
+  return isId && !EVERYDAY_NUMBER.test(value)
+    ? { start, end: code.start + value.length }
+    : undefined;
+}
+
+function idIn(passage: Passage, code: Match): Range[] {
+  const { text, cased } = passage;
   const { start, end, value } = code;
   if (hasUnitAt(text, end) || HAS_QUANTITY.test(value)) return [];
-  const labelled = labelledEnd(text, code);
-  if (labelled) return [{ start, end: labelled }];
+  const labelled = labelledCode(passage, code);
+  if (labelled) return [labelled];
   if (hasWardAt(text, start)) return [code];
   const written = cased.slice(start, end);
   if (!UNLABELLED_FORMS.some((form) => form.test(written))) return [];

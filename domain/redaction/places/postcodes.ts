@@ -1,10 +1,16 @@
 import { POSTCODE_LABELS, US_STATES } from '@/data/redaction/places';
-import { couldBeName, looksLikeName } from '../names/likeness';
+import { couldBeName, isParticle, looksLikeName } from '../names/likeness';
 import { hasUnitAt, isQuantity } from '../numbers/quantities';
-import { isCapitalised, type Passage, type Word } from '../text/passage';
+import { isCapitalised, wordAfter, type Passage, type Word } from '../text/passage';
 import { anyOf, matchesOf, oneOf } from '../text/patterns';
 import type { Range } from '../types';
-import { firstBeforePostcode, firstOfAddress, isAddressNumber } from './extent';
+import {
+  endsAStreet,
+  firstBeforePostcode,
+  firstOfAddress,
+  isAddressNumber,
+  streetLineAbove,
+} from './extent';
 import type { Stretch } from './houseNumber';
 import { COUNTRIES, TOWNS } from './towns';
 
@@ -54,7 +60,12 @@ export function postcodeWithTown(passage: Passage, code: Word): Stretch | undefi
   }
   if (!next) return undefined;
   const hasPrefix = gap === '-' && COUNTRY_PREFIXES.has(previous?.key ?? '') && isCapitalised(next);
-  if (!hasPrefix && !isTownAfter(code, next)) return undefined;
-  const followsStreet = hasPrefix || isAddressNumber(passage, previous);
-  return [followsStreet ? firstOfAddress(passage, code) : code, next];
+  // "A Coruña", "Le Havre".
+  const hasArticle = isCapitalised(next) && (isParticle(next) || next.key.length === 1);
+  const town = (hasArticle && wordAfter(next)) || next;
+  if (!hasPrefix && !isTownAfter(code, town)) return undefined;
+  const followsStreet = previous !== undefined && endsAStreet(passage, previous);
+  const first =
+    streetLineAbove(passage, code) ?? (followsStreet ? firstOfAddress(passage, code) : code);
+  return [first, town];
 }

@@ -18,7 +18,7 @@ import {
   type Passage,
   type Word,
 } from '../text/passage';
-import { spanOf, termsOf } from '../text/patterns';
+import { followedBy, spanOf, termsOf } from '../text/patterns';
 import { isFieldName, isFieldValue, phrases } from '../text/phrases';
 import type { Span } from '../types';
 
@@ -30,6 +30,9 @@ const INSTITUTIONS = phrases(places.INSTITUTIONS);
 const PREPOSITIONS = new Set(termsOf(places.BEFORE_A_TOWN));
 
 const MOST_WORDS = 5;
+const POSTCODE = /^\d\d(?!000)\d{3}$/;
+/** The date is blanked by now. */
+const opensDateLine = followedBy(', (?:den|am|le|a) \\0');
 const BEFORE_A_PROVINCE = /^(?:, | \(| ?\/ ?)$/;
 
 function isJoined({ gap, previous }: Word): boolean {
@@ -118,8 +121,20 @@ function townName(passage: Passage, word: Word): Word[] {
   return isEponym(word) || namesACondition(passage, listedEnd) ? [] : [word, listedEnd];
 }
 
+/** No list has every village, but a letter shows its own: after a postcode, or before its date. */
+function localTowns({ words, text }: Passage): Span[] {
+  const candidates = words.filter(
+    (word) => looksLikeName(word) && !word.entry.isEveryday && !word.entry.isGiven,
+  );
+  const isShown = (word: Word): boolean =>
+    POSTCODE.test(wordBefore(word)?.key ?? '') ||
+    (!wordBefore(word) && opensDateLine(text, word.end));
+  const towns = new Set(candidates.filter(isShown).map(({ key }) => key));
+  return candidates.filter(({ key }) => towns.has(key)).map((word) => spanOf('place', word));
+}
+
 export function findPlaces(passage: Passage): Span[] {
-  const spans: Span[] = [];
+  const spans = localTowns(passage);
   for (const word of passage.words) {
     for (const name of [...institutionNames(passage, word), townName(passage, word)]) {
       const first = name[0];

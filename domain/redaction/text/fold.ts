@@ -17,7 +17,7 @@ export interface Folded {
 const REPLACEMENTS: Record<string, string> = {
   ß: 'ss', œ: 'oe', Œ: 'Oe', æ: 'ae', Æ: 'Ae', ø: 'o', Ø: 'O', ł: 'l', Ł: 'L', đ: 'd', Đ: 'D',
   ð: 'd', þ: 'th', Þ: 'Th', ı: 'i', '’': "'", '‘': "'", '´': "'", '−': '-', '॰': '.', '•': '·',
-  '・': '·', '\u0901': '\u0902', '\r': '',
+  '・': '·', '‧': '·', '\u0901': '\u0902', '\r': '',
 };
 const DEVANAGARI_DIGITS = '०१२३४५६७८९';
 /** Devanagari's vowel signs are marks too, but only its nukta (U+093C) is optional. */
