@@ -10,7 +10,7 @@ import { notes } from './schema/journal';
 import { labResults, sourceDocuments } from './schema/labs';
 import { medications, prepDocs } from './schema/prepare';
 import { settings } from './schema/settings';
-import { writeAll, writesFor, type Write } from './writes';
+import { writeAll, writesFor } from './writes';
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
@@ -76,10 +76,10 @@ export async function forEachPage(
 }
 
 /** A record that the phone already has stays as it is, so edits made since the backup survive. */
-export function mergeWrites(db: Database, name: TableName, rows: Row[]): Write[] {
+export async function mergePage(db: Database, name: TableName, rows: Row[]): Promise<void> {
   const table: SQLiteTable = TABLES[name];
   const restored = table === labResults ? rows.map((row) => ({ ...row, backedUp: true })) : rows;
-  return writesFor(restored, (someRows) => db.insert(table).values(someRows).onConflictDoNothing());
+  await db.insert(table).values(restored).onConflictDoNothing();
 }
 
 // Spelled out, so that SQLite can use the partial index.

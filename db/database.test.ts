@@ -31,6 +31,28 @@ test('tells listeners which table was written', async () => {
   expect(listener.mock.calls).toEqual([[['settings']]]);
 });
 
+test('a transaction that fails keeps none of its writes, and spares one made meanwhile', async () => {
+  const { dbFile, insert, keys } = await openDatabase();
+  const failing = dbFile.transaction(async (db) => {
+    await db.insert(settings).values({ key: 'a', value: '1' });
+    throw new Error('I/O error');
+  });
+  await Promise.allSettled([failing, insert('b')]);
+  expect(await keys()).toEqual(['b']);
+});
+
+test('opens again after closing has failed', async () => {
+  const driver = createMemoryDriver();
+  const connection = await driver.open('key');
+  const close = () => connection.close().then(() => Promise.reject(new Error('I/O error')));
+  jest.spyOn(driver, 'open').mockResolvedValueOnce({ ...connection, close });
+  const { db, dbFile } = createDatabase(driver);
+  await dbFile.open('key');
+  await expect(dbFile.close()).rejects.toThrow();
+  await dbFile.open('key');
+  expect(await db.$count(settings)).toBe(0);
+});
+
 test('writes more rows than one statement can hold', async () => {
   const { db, keys } = await openDatabase();
   const rows = Array.from({ length: 20_000 }, (_, index) => ({ key: `k${index}`, value: '1' }));

@@ -17,6 +17,11 @@ export interface DatabaseFile {
   erase(): Promise<void>;
   /** Gives the way to undo it, which erases whatever database has been made since. */
   setAside(folder: string): Promise<() => Promise<void>>;
+  /**
+   * Commits all that `work` writes or none, for more rows than `writeAll` should hold in memory.
+   * Every other query waits meanwhile, so `work` must use only the database that it is handed.
+   */
+  transaction(work: (db: Database) => Promise<void>): Promise<void>;
   /** Tells which tables a committed write touched. Returns the way to stop listening. */
   onWrite(listener: WriteListener): () => void;
 }
@@ -28,6 +33,9 @@ interface Statement {
 }
 
 const WRITTEN_TABLE = /^(?:insert into|update|delete from) "(\w+)"/i;
+
+const tablesWrittenBy = (statements: Statement[]): string[] =>
+  statements.flatMap(({ sql }) => WRITTEN_TABLE.exec(sql)?.[1] ?? []);
 
 async function execute(
   connection: SqlConnection,
@@ -63,31 +71,43 @@ export function createDatabase(driver: SqliteDriver): { db: Database; dbFile: Da
     return result;
   }
 
+  /** Does the work in its turn, and then tells the listeners of the `written` tables. */
   async function run<Result>(
-    statements: Statement[],
+    written: string[],
     work: (open: SqlConnection) => Promise<Result>,
   ): Promise<Result> {
     const result = await inTurn(() => {
       if (!connection) throw new Error('The database is not open.');
       return work(connection);
     });
-    const written = statements.flatMap(({ sql }) => WRITTEN_TABLE.exec(sql)?.[1] ?? []);
     if (written.length > 0) listeners.forEach((listener) => listener(written));
     return result;
   }
 
   function runOne(statement: Statement): Promise<{ rows: unknown[] }> {
-    return run([statement], (open) => execute(open, statement));
+    return run(tablesWrittenBy([statement]), (open) => execute(open, statement));
   }
 
   function runBatch(statements: Statement[]): Promise<{ rows: unknown[] }[]> {
-    return run(statements, (open) =>
+    return run(tablesWrittenBy(statements), (open) =>
       inTransaction(open, async () => {
         const results = [];
         for (const statement of statements) results.push(await execute(open, statement));
         return results;
       }),
     );
+  }
+
+  function transaction(work: (db: Database) => Promise<void>): Promise<void> {
+    const written: string[] = [];
+    return run(written, (open) => {
+      const db = drizzle((sql, params, method) => {
+        const statement = { sql, params, method };
+        written.push(...tablesWrittenBy([statement]));
+        return execute(open, statement);
+      });
+      return inTransaction(open, () => work(db));
+    });
   }
 
   async function close(): Promise<void> {
@@ -113,6 +133,7 @@ export function createDatabase(driver: SqliteDriver): { db: Database; dbFile: Da
         const moveBack = await inTurn(() => close().then(() => driver.setAside(folder)));
         return () => inTurn(() => erase().then(moveBack));
       },
+      transaction,
       onWrite(listener) {
         listeners.add(listener);
         return () => listeners.delete(listener);

@@ -10,7 +10,7 @@ export interface SavedBackup {
   code: string;
 }
 
-export const OTHER_CODE = '10AB-CDEF-GHJK-MNPQ-RSTV-WXYZ';
+export const OTHER_CODE = '7KM4-X2PA-9HT3-C6WE-F8RN-J5VY';
 
 export async function backUp(services: Services): Promise<SavedBackup> {
   const { path, newResultIds } = await makeBackup(services);

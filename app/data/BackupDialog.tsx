@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { PrimaryButton } from '@/components/buttons/PrimaryButton';
 import { Dialog } from '@/components/dialogs/Dialog';
@@ -6,6 +7,7 @@ import { useToast } from '@/components/dialogs/Overlays';
 import { CheckRow } from '@/components/fields/CheckRow';
 import { Field } from '@/components/fields/Field';
 import { boxSurface } from '@/components/fields/TextBox';
+import { Inline } from '@/components/Stack';
 import { ProgressBar } from '@/components/states/ProgressBar';
 import { Text } from '@/components/Text';
 import { useWording } from '@/components/wording';
@@ -15,6 +17,9 @@ import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/theme/theme';
 import { makeBackup, type Backup } from '@/workflows/backup/makeBackup';
 import { shareOutgoing } from '@/workflows/backup/outgoing';
+
+/** The dashes show that the groups are read across, not down. */
+const GROUP_WITH_ITS_DASH = /\w+-?/g;
 
 function RecoveryCode({ code }: { code: string }): ReactNode {
   const { t } = useWording();
@@ -27,9 +32,13 @@ function RecoveryCode({ code }: { code: string }): ReactNode {
   });
   return (
     <Field label={t('data.recoveryCode')}>
-      <Text variant="figure" centered selectable style={boxSurface(colors)}>
-        {code}
-      </Text>
+      <Inline accessible aria-label={code} gap="xs" style={boxSurface(colors)}>
+        {code.match(GROUP_WITH_ITS_DASH)?.map((group, index) => (
+          <Text key={index} variant="action" tone="text" style={styles.group}>
+            {group}
+          </Text>
+        ))}
+      </Inline>
       <Button icon="copy-outline" label={t('data.backup.copy')} onPress={copy.run} />
     </Field>
   );
@@ -97,3 +106,5 @@ export function BackupDialog({ code, onClose }: { code: string; onClose: () => v
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ group: { minWidth: '28%', flexGrow: 1, letterSpacing: 1 } });

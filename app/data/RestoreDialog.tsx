@@ -55,11 +55,6 @@ export function RestoreDialog({ restore = restoreBackup, onRestored, onClose }: 
     onRestored?.();
   }
 
-  function typeCode(text: string): void {
-    setTypedCode(text);
-    setRefusal(fileRefusal);
-  }
-
   const start = useAction(async () => {
     if (!file) return;
     if (!code) return setRefusal('wrongCode');
@@ -98,7 +93,8 @@ export function RestoreDialog({ restore = restoreBackup, onRestored, onClose }: 
         />
       }
     >
-      <Text variant="voice">{t('data.restore.explanation')}</Text>
+      {/* It makes way for a refusal, which large text would otherwise push out of sight. */}
+      {!refusal && <Text variant="voice">{t('data.restore.explanation')}</Text>}
       <Button
         icon="document-outline"
         label={file?.name ?? t('data.restore.choose')}
@@ -113,8 +109,10 @@ export function RestoreDialog({ restore = restoreBackup, onRestored, onClose }: 
         error={refusal === 'wrongCode' ? t('data.restore.refusals.wrongCode') : undefined}
         autoCapitalize="characters"
         autoCorrect={false}
+        multiline
+        submitBehavior="blurAndSubmit"
         value={typedCode}
-        onChangeText={typeCode}
+        onChangeText={setTypedCode}
       />
       {start.busy && (
         <ProgressBar

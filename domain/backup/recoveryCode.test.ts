@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { CODE_LENGTH, makeRecoveryCode, readRecoveryCode } from './recoveryCode';
 
-const CODE = '10AB-CDEF-GHJK-MNPQ-RSTV-WXYZ';
+const CODE = '10A8-C0EF-6HJK-MNP0-R5TV-WXY2';
 
 test('reads back every code that it makes', () => {
   const random = fc.uint8Array({ minLength: CODE_LENGTH, maxLength: CODE_LENGTH });
@@ -14,11 +14,11 @@ test('reads back every code that it makes', () => {
 });
 
 test('accepts lower case and spaces', () => {
-  expect(readRecoveryCode(' 10ab cdef ghjk mnpq rstv wxyz\n')).toBe(CODE);
+  expect(readRecoveryCode(' 10a8 c0ef 6hjk mnp0 r5tv wxy2\n')).toBe(CODE);
 });
 
-test('takes l for 1 and O for 0', () => {
-  expect(readRecoveryCode('lOAB-CDEF-GHJK-MNPQ-RSTV-WXYZ')).toBe(CODE);
+test('takes a letter for the character that it looks like', () => {
+  expect(readRecoveryCode('lOAB-CDEF-GHJK-MNPQ-RSTU-WXYZ')).toBe(CODE);
 });
 
 test('refuses a code with a character missing', () => {

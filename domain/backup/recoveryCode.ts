@@ -1,10 +1,14 @@
 import { chunk } from '../collections';
 
-/** Crockford's base 32, which leaves out the letters that pass for digits. */
-const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+/** Letters that pass for another character when copied by hand. A code never has one. */
+// prettier-ignore
+const LOOK_ALIKES: Record<string, string> = {
+  O: '0', D: '0', Q: '0', I: '1', L: '1', Z: '2', S: '5', G: '6', B: '8', U: 'V',
+};
+const ALPHABET = '0123456789ACEFHJKMNPRTVWXY';
 const GROUP_LENGTH = 4;
 
-/** 120 bits: too many to guess, so the key needs no slow stretching. */
+/** 112 bits: too many to guess, so the key needs no slow stretching. */
 export const CODE_LENGTH = 24;
 
 const inGroups = (characters: string[]): string =>
@@ -23,7 +27,7 @@ export function readRecoveryCode(typed: string): string | null {
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[\s\p{P}]/gu, '');
-  const characters = [...tidied.replaceAll('O', '0').replace(/[IL]/g, '1')];
+  const characters = [...tidied].map((character) => LOOK_ALIKES[character] ?? character);
   const valid =
     characters.length === CODE_LENGTH &&
     characters.every((character) => ALPHABET.includes(character));

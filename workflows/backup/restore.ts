@@ -1,5 +1,4 @@
-import { BACKED_UP_TABLES, mergeWrites, SCHEMA_VERSION } from '@/db/backup';
-import { writeAll, type Write } from '@/db/writes';
+import { BACKED_UP_TABLES, mergePage, SCHEMA_VERSION, type Row, type TableName } from '@/db/backup';
 import { checkHeader, HEADER_BYTES } from '@/domain/backup/header';
 import { BackupError } from '@/domain/backup/refusal';
 import type { Services } from '@/services/types';
@@ -20,26 +19,28 @@ export async function checkBackupFile({ cache }: Services, path: string): Promis
   checkHeader(await cache.readPart(path, 0, HEADER_BYTES));
 }
 
-type OnPiece = (path: string, piece: number, bytes: Uint8Array) => Promise<void>;
+interface Receiver {
+  takeRows(table: TableName, rows: Row[]): Promise<void>;
+  takePiece(path: string, piece: number, bytes: Uint8Array): Promise<void>;
+}
 
-/** Reads a backup to its end, handing over its files. Returns the writes that add its records. */
+/** Reads a backup to its end, handing over what it holds. With no receiver, it only checks it. */
 async function readBackup(
   services: Services,
   { path, code, onProgress }: RestoreRequest,
-  onPiece?: OnPiece,
-): Promise<Write[]> {
+  receiver?: Receiver,
+): Promise<void> {
   const archive = await openArchive(services, path, code);
-  const writes: Write[] = [];
   let entry = await archive.nextEntry();
   while (entry.type !== 'end') {
     if (entry.type === 'start') {
       if (entry.schemaVersion > SCHEMA_VERSION) throw new BackupError('newerFormat');
     } else if (entry.type === 'rows' && BACKED_UP_TABLES.includes(entry.table)) {
-      writes.push(...mergeWrites(services.db, entry.table, entry.rows));
+      await receiver?.takeRows(entry.table, entry.rows);
     } else if (entry.type === 'file' && isDocumentPath(entry.path)) {
       for (let piece = 0; piece < entry.pieces; piece += 1) {
         const bytes = await archive.nextBytes();
-        await onPiece?.(entry.path, piece, bytes);
+        await receiver?.takePiece(entry.path, piece, bytes);
       }
     } else {
       throw new BackupError('damaged');
@@ -47,7 +48,6 @@ async function readBackup(
     onProgress?.(archive.shareRead());
     entry = await archive.nextEntry();
   }
-  return writes;
 }
 
 /** On a new phone, the code that the user has kept goes on opening their backups. */
@@ -55,18 +55,25 @@ async function adoptCode({ secrets }: Services, code: string): Promise<void> {
   if ((await secrets.get('recoveryCode')) === null) await secrets.set('recoveryCode', code);
 }
 
-/** Adds what the phone lacks, whole or not at all. Files go first, and count once their rows are in. */
+/** Adds what the phone lacks, whole or not at all. A file counts once its record is committed. */
 export async function restoreBackup(services: Services, request: RestoreRequest): Promise<void> {
-  const { db, files } = services;
+  const { dbFile, files } = services;
   const present = new Set(await listDocumentFiles(services));
   const added = new Set<string>();
+
+  async function takePiece(path: string, piece: number, bytes: Uint8Array): Promise<void> {
+    if (present.has(path)) return;
+    added.add(path);
+    await (piece === 0 ? files.write(path, bytes) : files.append(path, bytes));
+  }
+
   try {
-    const writes = await readBackup(services, request, async (path, piece, bytes) => {
-      if (present.has(path)) return;
-      added.add(path);
-      await (piece === 0 ? files.write(path, bytes) : files.append(path, bytes));
-    });
-    await writeAll(db, writes);
+    await dbFile.transaction((db) =>
+      readBackup(services, request, {
+        takeRows: (table, rows) => mergePage(db, table, rows),
+        takePiece,
+      }),
+    );
   } catch (error) {
     await Promise.allSettled([...added].map((path) => files.remove(path)));
     throw error;
