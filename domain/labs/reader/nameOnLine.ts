@@ -3,7 +3,7 @@ import type { Cell } from '@/domain/documents/types';
 import { splitName } from '../cells';
 import { isFigure } from './kinds';
 import type { Column, Entry, PlacedField, Role } from './types';
-import { hasLetter, isKnown } from './words';
+import { hasLetter, headingRole, isKnown } from './words';
 
 const NAMING_ROLES: Role[] = ['name', 'code', 'unknown'];
 const ABBREVIATION = /^(?!.*[a-z]{4})[!-~α-ω]{1,10}$/;
@@ -14,6 +14,10 @@ const couldName = (kind: string, text: string): boolean =>
   kind === 'text' ? hasLetter(text) : isKnown(text);
 
 const isKnownCell = ({ text }: Cell): boolean => isKnown(splitName(text).name);
+
+/** The "Test" of "Test: Glucose". */
+const isLabel = ({ text, partOf }: PlacedField): boolean =>
+  partOf?.text.startsWith(`${text}:`) === true && headingRole(text) === 'name' && !isKnown(text);
 
 /** Where names come before values, no words beyond the values are a name. */
 function endOfNames(columns: Column[]): number {
@@ -49,13 +53,15 @@ export function nameOnLine(fields: PlacedField[], columns: Column[]): Pick<Entry
 
   const valueLeft =
     fields.find((field) => field.role === 'value' && isFigure(field))?.left ?? endOfNames(columns);
-  const words = fields.filter(
-    ({ role, kind, text, left }) =>
-      left < valueLeft &&
-      (NAMING_ROLES.includes(role)
-        ? couldName(kind, text) || (role === 'name' && /^\d+\)$/.test(text))
-        : kind === 'text' && left === first?.left && isKnown(text)),
-  );
+  const words = fields
+    .filter((field) => !isLabel(field))
+    .filter(
+      ({ role, kind, text, left }) =>
+        left < valueLeft &&
+        (NAMING_ROLES.includes(role)
+          ? couldName(kind, text) || (role === 'name' && /^\d+\)$/.test(text))
+          : kind === 'text' && left === first?.left && isKnown(text)),
+    );
   const code = words.length > 1 || words[0]?.role === 'code' ? codeAmong(words) : undefined;
   return { name: nameAmong(words.filter((word) => word !== code)), code };
 }
