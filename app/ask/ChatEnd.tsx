@@ -36,6 +36,7 @@ export function ChatEnd({ chat, messages }: Props): ReactNode {
           text={job.question.text}
           redactedSent={job.text}
           sources={sourcesIn(job.context)}
+          queued={job !== running?.job}
         />
         <Bubble from="ai">{reply}</Bubble>
       </Stack>

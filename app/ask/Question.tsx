@@ -9,10 +9,10 @@ import { ContextChip } from '../ai/context/ContextChip';
 import { Bubble } from './Bubble';
 import { EmergencyNotice } from './EmergencyNotice';
 
-type Props = Pick<Message, 'text' | 'redactedSent' | 'sources'>;
+type Props = Pick<Message, 'text' | 'redactedSent' | 'sources'> & { queued?: boolean };
 
 /** A question as it was typed, with what left the phone in its place and along with it. */
-export function Question({ text, redactedSent, sources }: Props): ReactNode {
+export function Question({ text, redactedSent, sources, queued }: Props): ReactNode {
   const { t } = useWording();
   return (
     <Stack gap="sm">
@@ -25,7 +25,7 @@ export function Question({ text, redactedSent, sources }: Props): ReactNode {
             <>
               <Divider />
               <View>
-                <Text variant="badge">{t('ask.sentAs')}</Text>
+                <Text variant="badge">{t(queued ? 'redaction.willBeSent' : 'ask.sentAs')}</Text>
                 <Text>{redactedSent}</Text>
               </View>
             </>

@@ -39,7 +39,11 @@ export function LinkCard({ handout }: { handout: PrintedHandout }): ReactNode {
   const { t, format } = useWording();
   const services = useServices();
   const confirm = useConfirm();
-  const revoke = useAction(() => revokeLink(services, handout.id));
+  const toast = useToast();
+  const revoke = useAction(async () => {
+    const stillLive = await revokeLink(services, handout.id);
+    if (stillLive === 0) toast(t('handout.link.revoked'));
+  });
   const { linkUrl, linkExpiresAt } = handout;
   if (!linkUrl || !linkExpiresAt) return null;
 

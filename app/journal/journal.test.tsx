@@ -91,6 +91,6 @@ test('words a pattern once a tag has five days', async () => {
     await storeNote(services, 'Headache', addDays('2027-01-07', -ago));
   await openJournal();
   expect(
-    await screen.findByText(/HRV averaged 40\sms on those days, and 50\sms on the others/),
+    await screen.findByText(/HRV: 40\sms on average on those days, and 50\sms on the others/),
   ).toBeOnTheScreen();
 });

@@ -60,6 +60,7 @@ export const handout: Translation<typeof english> = {
     revoking: 'Der Link wird widerrufen …',
     stillLive:
       'Der Link ist noch aktiv, weil der Linkdienst nicht erreichbar war. Nadilo versucht es bei neuer Verbindung und bei jedem Öffnen erneut.',
+    revoked: 'Link widerrufen',
     wasRevoked: 'Der Link wurde widerrufen und lässt sich nicht mehr öffnen.',
     hasExpired: 'Der Link ist abgelaufen und lässt sich nicht mehr öffnen.',
     problems: {

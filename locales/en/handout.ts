@@ -55,6 +55,7 @@ export const handout = {
     revoking: 'Revoking the link…',
     stillLive:
       'The link is still live, because the link service couldn’t be reached. Nadilo tries again when you reconnect and each time you open it.',
+    revoked: 'Link revoked',
     wasRevoked: 'The link was revoked, and no longer opens.',
     hasExpired: 'The link has expired, and no longer opens.',
     problems: {

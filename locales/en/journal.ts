@@ -35,7 +35,7 @@ export const journal = {
     info: 'Once a tag is on five days of the past year, Nadilo compares each signal’s average on those days with its average on the other days of the same stretch. It lists a difference of at least half a standard deviation. All of this happens on this phone.',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
-    difference: '{{signal}} averaged {{tagged}} on those days, and {{other}} on the others.',
+    difference: '{{signal}}: {{tagged}} on average on those days, and {{other}} on the others.',
     alike: 'Your signals on those days were much like the others.',
     tooFew: 'Too few days have readings to compare.',
     caveat: 'A pattern shows what went together, not what caused what.',

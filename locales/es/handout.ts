@@ -59,6 +59,7 @@ export const handout: Translation<typeof english> = {
     revoking: 'Revocando el enlace…',
     stillLive:
       'El enlace sigue activo porque no se ha podido contactar con el servicio. Nadilo lo reintenta al volver la conexión y cada vez que lo abres.',
+    revoked: 'Enlace revocado',
     wasRevoked: 'El enlace se ha revocado y ya no se abre.',
     hasExpired: 'El enlace ha caducado y ya no se abre.',
     problems: {

@@ -59,6 +59,7 @@ export const handout: Translation<typeof english> = {
     revoking: 'Révocation du lien…',
     stillLive:
       'Le lien est toujours actif, car le service de liens est injoignable. Nadilo réessaie à la reconnexion et à chaque ouverture.',
+    revoked: 'Lien révoqué',
     wasRevoked: 'Le lien a été révoqué et ne s’ouvre plus.',
     hasExpired: 'Le lien a expiré et ne s’ouvre plus.',
     problems: {

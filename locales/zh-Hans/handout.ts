@@ -54,6 +54,7 @@ export const handout: TranslationWithoutSingulars<typeof english> = {
     revokeMessage: '链接及其二维码将对所有人失效。他人已保存或打印的副本无法收回。',
     revoking: '正在撤销链接…',
     stillLive: '无法连接链接服务，链接仍然有效。重新联网或每次打开时，Nadilo 都会再试。',
+    revoked: '链接已撤销',
     wasRevoked: '链接已撤销，无法再打开。',
     hasExpired: '链接已过期，无法再打开。',
     problems: {

@@ -38,8 +38,8 @@ export async function revokePending(services: Services): Promise<number> {
   return countStillLive(services);
 }
 
-/** The wish is stored first, so a service that is out of reach only delays it. */
-export async function revokeLink(services: Services, handoutId: string): Promise<void> {
+/** The wish is stored first, so a service that is out of reach only delays it. Counts as above. */
+export async function revokeLink(services: Services, handoutId: string): Promise<number> {
   await writeAll(services.db, revocationWrites(services.db, [handoutId]));
-  await revokePending(services);
+  return revokePending(services);
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Prose } from '@/app/ai/prose/Prose';
 import { AiTag } from '@/components/AiTag';
 import { Row } from '@/components/cards/Row';
 import { Stack } from '@/components/Stack';
@@ -8,7 +9,6 @@ import { joinFacts } from '@/domain/handout/text';
 import type { Medication } from '@/domain/prepare/types';
 import type { Wording } from '@/locales/wording';
 import { space } from '@/theme/layout';
-import { Prose } from '../../ai/prose/Prose';
 
 export function describeMedication(
   { dose, frequency, startedOn, stoppedOn }: Medication,

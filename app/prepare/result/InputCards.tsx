@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { LabRow } from '@/app/ai/context/LabRow';
+import { useRecords } from '@/app/ai/context/useRecords';
 import { Card } from '@/components/cards/Card';
 import { Rows } from '@/components/cards/Rows';
 import { useWording } from '@/components/wording';
 import type { PrepDoc } from '@/domain/prepare/types';
-import { LabRow } from '../../ai/context/LabRow';
-import { useRecords } from '../../ai/context/useRecords';
 import { MedicationRow } from '../medications/MedicationRow';
 import { useMedications } from '../medications/useMedications';
 

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { useNotes } from '@/app/journal/useNotes';
+import { FlagBadge } from '@/app/labs/FlagBadge';
 import { Button } from '@/components/buttons/Button';
 import { useWording } from '@/components/wording';
 import { readLatestResults } from '@/db/labResults';
@@ -9,8 +11,6 @@ import { excerptOf } from '@/domain/journal/note';
 import { useServices } from '@/hooks/useServices';
 import { useStored } from '@/hooks/useStored';
 import { formatResult, resultName } from '@/locales/labResults';
-import { useNotes } from '../../journal/useNotes';
-import { FlagBadge } from '../../labs/FlagBadge';
 import { describeMedication } from '../medications/MedicationRow';
 import { useMedications } from '../medications/useMedications';
 import { TickList, type Ticks } from './TickList';

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { EmergencyNotice } from '@/app/ask/EmergencyNotice';
 import { Card } from '@/components/cards/Card';
 import { Disclaimer } from '@/components/Disclaimer';
 import { DateField } from '@/components/fields/PickerField';
@@ -22,7 +23,6 @@ import {
   type Visit,
 } from '@/workflows/prepare/visit';
 import { writePlainVisit } from '@/workflows/prepare/writePlainly';
-import { EmergencyNotice } from '../../ask/EmergencyNotice';
 import { WriteButtons } from '../WriteButtons';
 import { ChosenCard } from './ChosenCard';
 
