@@ -133,8 +133,9 @@ export const NOT_NAMES: Vocabulary = {
     friday saturday sunday january february september october november december today yesterday
     tomorrow christmas easter ok okay pls plz thx lol btw idk appt app apple fitbit garmin oura whoop
     samsung google iphone android dexcom nadilo`,
-  fr: `service hôpital hospitalier universitaire praticien clinique chu chef cadre secrétariat secrétaire assistant assistante dossier
-    adresse téléphone sexe ipp consœur lundi mardi mercredi jeudi vendredi samedi dimanche rdv stp svp`,
+  fr: `service hôpital hospitalier universitaire praticien clinique chu chef cadre secrétariat
+    secrétaire assistant assistante dossier adresse téléphone sexe ipp consœur lundi mardi
+    mercredi jeudi vendredi samedi dimanche rdv stp svp née`,
   de: `abteilung klinik klinikum praxis station facharzt fachärztin assistenzarzt assistenzärztin
     stationsarzt stationsärztin chefärztin direktor leiter leitender kolleginnen oa med univ priv datum
     telefon montag dienstag mittwoch donnerstag freitag samstag sonntag`,

@@ -19,10 +19,10 @@ export const ID_LABELS: Vocabulary = {
 
 /** Where in a hospital someone lies. Even a short number after these is hidden. */
 export const WARD_LABELS: Vocabulary = {
-  en: 'ward bed_no room_no',
+  en: 'ward bed_no room_no bed:',
   fr: 'chambre',
   de: 'station intensivstation zimmer zi',
-  es: 'habitación',
+  es: 'habitación cama:',
   hi: 'वार्ड',
   zh: '床号',
 };

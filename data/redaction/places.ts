@@ -4,8 +4,9 @@ import type { Vocabulary } from './vocabulary';
 export const STREET_AFTER_NAME: Vocabulary = {
   en: 'street road rd avenue ave boulevard blvd lane ln terrace crescent parkway pkwy highway hwy',
   de: 'straße str gasse allee chaussee',
-  hi: `marg nagar colony vihar enclave chowk bagh layout mohalla bazar apartments niwas मार्ग नगर रोड
-    कॉलोनी कालोनी विहार चौक बाग़ एन्क्लेव अपार्टमेंट सोसाइटी`,
+  hi: `marg nagar colony vihar enclave chowk bagh layout mohalla bazar apartments niwas मार्ग नगर
+    रोड कॉलोनी कालोनी विहार चौक बाग़ एन्क्लेव अपार्टमेंट सोसाइटी puram ganj kunj टाउन पुरम गंज
+    कुंज लाइंस`,
   any: 'utca sokak caddesi',
 };
 

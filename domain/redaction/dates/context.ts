@@ -9,7 +9,12 @@ const REACH = 60;
 const CLAUSE_BREAK = new RegExp(
   `[!?;\\n。।]|(?<!\\b(?:dr|dra|mr|mrs|prof))\\.\\s|${anyOf('but mais aber pero lekin लेकिन 但')}`,
 );
-const TENSE = new RegExp(`(?<ahead>${anyOf(words.FUTURE_WORDS)})|${anyOf(words.PAST_WORDS)}`, 'g');
+/** It takes in its participle, which would read as the past: "will be seen". */
+const FUTURE_PASSIVE = "(?:will|'ll|to) be [a-z]+";
+const TENSE = new RegExp(
+  `(?<ahead>${FUTURE_PASSIVE}|${anyOf(words.FUTURE_WORDS)})|${anyOf(words.PAST_WORDS)}`,
+  'g',
+);
 const PLAN = new RegExp(anyOf(words.PLANS));
 
 const LINKING_WORDS = 'on in is the date le en est am im ist der el es fue hai है 是 于 为';

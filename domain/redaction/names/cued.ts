@@ -97,6 +97,8 @@ function followsLabel(word: Word): boolean {
 }
 
 function followsIntroduction(word: Word): boolean {
+  // "D.O.B." starts like "d/o", daughter of.
+  if (word.key === 'b' && word.gap === '.') return false;
   const isIntroduced = INTRODUCTIONS.endingAt(word.previous) !== undefined;
   return (
     isIntroduced && (AFTER_A_CUE.test(word.gap) || standsBesideTitle(word)) && couldOpenName(word)

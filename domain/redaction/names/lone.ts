@@ -1,5 +1,6 @@
 /** One word that nothing announces as a name: the name lists are weighed against ordinary words. */
 import { SURNAME_ENDINGS } from '@/data/redaction/nameCues';
+import { COUNTRIES } from '../places/towns';
 import {
   isCapitalised,
   opensSentence,
@@ -16,6 +17,7 @@ import {
   isNamesake,
   isSubject,
   keepsCompany,
+  NAME_LABELS,
   speaks,
 } from './cues';
 import { capitalsTell, isEponym, isParticle, looksLikeName } from './likeness';
@@ -52,7 +54,8 @@ function isWordUsedAsName(passage: Passage, word: Word): boolean {
 
 function isLoneSurname(passage: Passage, word: Word): boolean {
   const { isSurname, isListed, isEveryday } = word.entry;
-  if (isEveryday || hasScoreAfter(passage.text, word.end)) return false;
+  if (isEveryday || NAME_LABELS.startingAt(word) || hasScoreAfter(passage.text, word.end))
+    return false;
   if (passage.text.startsWith("'s ", word.end)) return true;
   const isLikely = isListed || hasSurnameEnding(passage.text, word.end);
   if (isLikely && keepsCompany(passage, word)) return true;
@@ -67,9 +70,16 @@ function isLoneSurname(passage: Passage, word: Word): boolean {
   return isLikely && isExpected && word.key.length >= SHORT_WORD;
 }
 
+/** "In Kenya" and "in Jordan" say where someone has been. */
+function isCountry(word: Word): boolean {
+  return (
+    /^(?:in|en|au)$/.test(wordBefore(word)?.key ?? '') && COUNTRIES.startingAt(word) !== undefined
+  );
+}
+
 function isCapitalisedName(passage: Passage, word: Word): boolean {
   const { isGiven, isOrdinary, isFunction } = word.entry;
-  if (!looksLikeName(word) || isAbbreviation(word)) return false;
+  if (!looksLikeName(word) || isAbbreviation(word) || isCountry(word)) return false;
   if (actsLikeAPerson(passage, word))
     return isGiven || !(isFunction || followsDeterminer(passage, word));
   if (word.key.length < 3 || isEponym(word) || hasGradeAfter(passage.text, word.end)) return false;
