@@ -75,7 +75,7 @@ export const TENS_IN_WORDS: Vocabulary = {
 export const BEFORE_A_DAY: Vocabulary = {
   en: 'on since until till dated date dob born due scheduled_for booked_for appt appointment',
   fr: 'le du au depuis date rdv',
-  de: 'am vom bis seit zum den dem ab datum ed termin',
+  de: 'am vom bis seit zum den dem ab datum ed termin wiedervorstellung',
   es: 'el del al día fecha',
   hi: 'tarikh tareekh तारीख़ दिनांक दि तिथि',
   zh: '日期 于',
@@ -104,9 +104,9 @@ export const AFTER_A_MONTH: Vocabulary = { hi: 'mein se tak में से त
 
 export const BEFORE_A_BIRTH_DATE: Vocabulary = {
   en: 'born dob d.o.b birth birthday birthdate bday',
-  fr: 'né née né(e) naissance ddn anniversaire',
+  fr: 'né née né(e) naissance ddn anniversaire anniv',
   de: 'geb geboren geburtsdatum geburtstag geb.-datum geb.-dat jahrgang jg',
-  es: 'nací nació nacido nacida nacimiento nac f.n fn cumpleaños',
+  es: 'nací nació nacido nacida nacimiento nac f.n fn cumpleaños cumple',
   hi: 'janm janam janmdin janm_tithi जन्म जन्मतिथि जन्मदिन जन्म_तिथि जन्म_तारीख़',
   zh: '出生 生于 生日 出生日期 出生年月',
 };

@@ -1,14 +1,15 @@
 /** Everyday Hindi, in Devanagari and as typed in Latin letters. Names are weighed against it. */
 
-export const HINDI_FUNCTION_WORDS = `aaj aap ab abhi agar apna apne apni aur baad bahut bhi bohot chahiye
-  diya gaya gaye gayi hai hain ham hi ho hoga hogi hoon hota hoti hu hua hue hui hum hun iska iske isko
-  isliye jab ji jo ka kab kabhi kaha kahan kaise kal kar karna karta karti karu karun ke ki kitna kitni
-  kiya ko koi kuch kya kyu kyun lekin liya liye mai main mein mera mere meri mujhe na nahi nahin ne nhi
-  par pe pehle phir raha rahe rahi saath sab sahab saheb sakta sakte sakti se tak tha thi toh unka unke unki unko
-  uska uske uski usko wala wale wali wo woh ya ye yeh
-  मैं मैंने मुझे मुझको मेरा मेरी मेरे हम हमें हमने हमारा हमारी हमारे तुम आपका आपकी आपके आपको वो उसका उसकी उसको उसने
-  उन्होंने इन्होंने क्या क्यों कब कैसे कैसा कहाँ कितनी आज कल अब फिर भी हूँ हो होगा होगी रही रहे गई गए गयी गये
-  दी दिए ली लिया लिए सकती चाहिए अगर क्योंकि इसलिए जी साहब पास बारे बिना वाला वाली सिर्फ़ कभी यहाँ वहाँ`;
+export const HINDI_FUNCTION_WORDS = `aaj aap ab abhi agar apna apne apni aur baad bahut bhi bohot
+  chahiye diya gaya gaye gayi hai hain ham hi ho hoga hogi hoon hota hoti hu hua hue hui hum hun
+  iska iske isko isliye jab ji jo ka kab kabhi kaha kahan kaise kal kar karna karta karti karu
+  karun ke ki kitna kitni kiya ko koi kuch kya kyu kyun lekin liya liye mai main mein mera mere
+  meri mujhe na nahi nahin ne nhi par pe pehle phir raha rahe rahi saath sab sahab saheb sakta
+  sakte sakti se tak tha thi toh unka unke unki unko uska uske uski usko wala wale wali wo woh ya
+  ye yeh मैं मैंने मुझे मुझको मेरा मेरी मेरे हम हमें हमने हमारा हमारी हमारे तुम आपका आपकी आपके
+  आपको वो उसका उसकी उसको उसने उन्होंने इन्होंने क्या क्यों कब कैसे कैसा कहाँ कितनी आज कल अब फिर भी
+  हूँ हो होगा होगी रही रहे गई गए गयी गये दी दिए ली लिया लिए सकती चाहिए अगर क्योंकि इसलिए जी साहब
+  पास बारे बिना वाला वाली सिर्फ़ कभी यहाँ वहाँ keh bol`;
 
 export const HINDI_WORDS = `aankh aaram aata aati aaya aayi accha acha aadha aadhi asar asha aspatal
   badan badh bacha bachcha band bar bata bataya batao bataiye bhook bimari bola bukhar chai chakkar chal

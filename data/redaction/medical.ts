@@ -39,7 +39,7 @@ export const AFTER_AN_EPONYM: Vocabulary = {
   de: `syndrom krankheit test zeichen skala kriterien lymphom sarkom zyste fraktur klassifikation
     stadium operation katheter sonde drainage färbung versuch handgriff phänomen effekt positiv
     negativ typ grad tumor ödem neuralgie formel methode diät`,
-  hi: 'रोग सिंड्रोम टेस्ट वायरस',
+  hi: 'रोग सिंड्रोम टेस्ट वायरस वटी चूर्ण काढ़ा',
   fr: 'positif négatif négative stade',
   es: 'positivo positiva negativo negativa tipo grado estadio modificado modificada',
 };
@@ -49,7 +49,7 @@ export const BEFORE_AN_EPONYM: Vocabulary = {
   fr: `maladie syndrome signe score échelle test critères classification stade manœuvre kyste
     sonde thyroïdite lymphome indice formule intervention type phénomène névralgie œdème anémie
     paralysie fracture tumeur canal méthode technique opération coloration épreuve régime tendon
-    sarcome ulcère`,
+    sarcome ulcère protocole`,
   de: `morbus typ stadium operation op klassifikation ef gfr score formel methode technik plastik
     fraktur index`,
   es: `enfermedad signo escala índice prueba criterios clasificación estadio maniobra técnica
@@ -59,7 +59,7 @@ export const BEFORE_AN_EPONYM: Vocabulary = {
     esófago gangrena nódulo nódulos cuerpos cuerpo tricrómico operación procedimiento cirugía
     drenaje aguja pinza posición fórmula reflejo polígono ampolla esfínter trompa canal capa línea
     área lente tonómetro solución medio virus bacilo grado nivel dieta tendón carcinoma neuroma
-    ataxia distrofia encefalopatía anillo colgajo plexo`,
+    ataxia distrofia encefalopatía anillo colgajo plexo protocolo`,
   en: 'circle_of pouch_of sphincter_of ligament_of loop_of bundle_of angle_of foramen_of',
 };
 

@@ -32,19 +32,21 @@ export const NAME_LABELS: Vocabulary = {
   en: `name surname forename patient pt physician provider consultant attending surgeon clinician
     gp pcp pathologist radiologist author signed signature by next_of_kin contact guardian
     guarantor insured attn cc subscriber policyholder member caregiver witness anesthesiologist
-    anaesthetist sonographer technologist prescriber referrer`,
+    anaesthetist sonographer technologist prescriber referrer client name(s)`,
   fr: `nom prénom prénoms nom_de_naissance nom_d'usage nom_usuel nom_de_famille patiente médecin
     médecin_traitant prescripteur praticien opérateur chirurgien anesthésiste biologiste interne
     destinataire par personne_de_confiance assuré nom_marital nom_de_jeune_fille
-    personne_à_prévenir correspondant radiologue demandeur signataire bénéficiaire`,
+    personne_à_prévenir correspondant radiologue demandeur signataire bénéficiaire patient(e)
+    assuré(e) prénom(s)`,
   de: `vorname nachname familienname geburtsname patientenname patientin pat arzt ärztin hausarzt
     hausärztin operateur assistenz untersucher befunder einsender zuweiser versicherter
     ansprechpartner unterschrift behandler anästhesist überweiser betreuer notfallkontakt
-    angehörige`,
+    angehörige patient/in versicherte/r`,
   es: `nombre nombres apellido apellidos nombre_completo apellido_paterno apellido_materno
     paciente médico médica facultativo responsable responsable_clínico solicitante peticionario
     tratante remitente cirujano por firmado firma fdo tutor acompañante titular contacto elaboró
-    revisó validó derechohabiente asegurado anestesista anestesiólogo ayudante enfermera testigo`,
+    revisó validó derechohabiente asegurado anestesista anestesiólogo ayudante enfermera testigo
+    usuario usuaria nombre(s)`,
   hi: 'naam नाम मरीज़ रोगी चिकित्सक हस्ताक्षर अभिभावक पिता पति माता पत्नी परिजन संरक्षक',
 };
 
@@ -101,7 +103,7 @@ export const AFTER_A_PERSON: Vocabulary = {
   de: 'findet wohnt nimmt empfahl geb geboren',
   es: 'quiere me_recetó me_mandó vive toma nació',
   hi: `sahab saheb sir bhai didi ne ko_pata जी साहब साहिब ने जन्म का_जन्म का_कहना उम्र आयु पुत्र
-    पुत्री`,
+    पुत्री uncle aunty madam अंकल आंटी मैडम`,
 };
 
 /** They follow the subject of a sentence, be it a person or a thing. */
@@ -207,7 +209,7 @@ export const SPEECH: Vocabulary = {
   de: 'sagt sagte meint meinte denkt glaubt fragt',
   es: 'dice dijo me_dijo me_dice cree piensa opina',
   hi: `ji ne_kaha ne_bola ne_bataya kehti kehta kehte bolti bolta keh_rahi keh_raha bol_rahi
-    bol_raha कहती कहता बोली बोला बोले कह_रही कह_रहा`,
+    bol_raha कहती कहता बोली बोला बोले कह_रही कह_रहा keh_rahe bol_rahe कह_रहे`,
 };
 
 /** Things follow these as often as people do, so they only back up a listed name. */

@@ -12,7 +12,8 @@ export const ID_LABELS: Vocabulary = {
   es: `dni nie nif curp rfc nss nass nuss naf nhc hc cip cipa sip tis nuhsa imss ine historia
     historia_clínica seguridad_social afiliación episodio expediente folio póliza colegiado colegiada
     nºcol col cédula cédula_profesional tarjeta tarjeta_sanitaria pasaporte`,
-  hi: 'aadhaar aadhar adhar pan abha uhid ipd opd reg आधार पैन आभा पंजीकरण पॉलिसी आईडी क्रमांक',
+  hi: `aadhaar aadhar adhar pan abha uhid ipd opd reg आधार पैन आभा पंजीकरण पॉलिसी आईडी क्रमांक
+    पंजीयन क्र`,
   zh: `身份证 证件 护照 医保卡 社保卡 就诊卡 卡号 病历号 病案号 住院号 门诊号 编号 单号 条码 标本号 样本号
     体检号 登记号 检查号 账号 工号 床号 尾号 微信 qq`,
 };

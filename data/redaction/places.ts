@@ -23,7 +23,7 @@ export const STREET_BEFORE_NAME: Vocabulary = {
   fr: 'rue avenue av bd bld boulevard impasse quai faubourg lieu_dit lotissement esplanade',
   es: `calle avenida avda avd avinguda paseo pº passeig plaza pza plaça carretera ctra crta
     carrer rambla travesía glorieta urbanización urb calzada calz colonia fraccionamiento callejón
-    pasaje polígono bulevar gran_vía prolongación blvd camí`,
+    pasaje polígono bulevar gran_vía prolongación blvd camí paraje`,
   any: 'rua praça travessa viale piazza vicolo strada ul ulica',
 };
 
@@ -131,4 +131,9 @@ export const STREET_OPENERS: Vocabulary = {
 /** The name of a quarter follows, and may be any word: "col. centro". */
 export const QUARTERS: Vocabulary = {
   any: 'col colonia barrio fracc urb quartier mohalla मोहल्ला ग्राम पोस्ट तहसील ज़िला',
+};
+
+/** Further on in their sentence, a word with a capital after "in" is a town. */
+export const RESIDENCE_VERBS: Vocabulary = {
+  any: 'live lives born vit habite né née lebt wohnt geboren vive reside nacido nacida',
 };

@@ -5,7 +5,7 @@ import { DAY, form, MONTH, type DateForm } from './form';
 const ONE_TO_NINE = '一二三四五六七八九';
 const YEAR = `(?<year>\\d{4}|\\d\\d|[〇零${ONE_TO_NINE}]{4}) ?年 ?`;
 /** In 3月前 and 一月一次, 月 is a length of time. */
-const ANY_MONTH = `(?<month>${MONTH}|十[一二]?|[${ONE_TO_NINE}]) ?月(?![经余后前内]|[一两\\d]次)份?`;
+const ANY_MONTH = `(?<month>${MONTH}|十[一二]?|[元${ONE_TO_NINE}]) ?月(?![经余后前内]|[一两\\d]次)份?`;
 const ANY_DAY = `(?<day>${DAY}(?!\\d)|[${ONE_TO_NINE}十廿]{1,3})`;
 const LUNAR_DAY = `[初十廿二三][${ONE_TO_NINE}十]{1,2}`;
 

@@ -17,7 +17,7 @@ const TENSE = new RegExp(
 );
 const PLAN = new RegExp(anyOf(words.PLANS));
 
-const LINKING_WORDS = 'on in is the date le en est am im ist der el es fue hai है 是 于 为';
+const LINKING_WORDS = "on in is the date le en est c'est am im ist der el es fue hai है 是 于 为";
 const hasBirthBefore = precededBy(
   `(?:${anyOf(words.BEFORE_A_BIRTH_DATE)}(?:[\\s.:,()-]|${anyOf(LINKING_WORDS)}){0,7}|[^\\n*]\\* ?)`,
 );

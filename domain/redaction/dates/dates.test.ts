@@ -80,6 +80,7 @@ test('a date that does not exist gets no offset', () => {
 test.each([
   ['DOB 14/02/1959', 'DOB [BIRTH DATE]'],
   ['née le 1er août 1957', 'née le [BIRTH DATE]'],
+  ['bday is nov 30 85 so im 41', 'bday is [BIRTH DATE] so im 41'],
   ['geb. 04.07.66', 'geb. [BIRTH DATE]'],
   ['Fecha de nacimiento: 11/02/1951', 'Fecha de nacimiento: [BIRTH DATE]'],
   ['जन्म तिथि: 12.04.1979', 'जन्म तिथि: [BIRTH DATE]'],

@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/domain/calendar';
 import { NUMBER_START } from '../numbers/quantities';
 import type { Languages } from '../text/languages';
-import { anyOf, matchesOf, precededBy, spanOf, type Match } from '../text/patterns';
+import { anyOf, followedBy, matchesOf, precededBy, spanOf, type Match } from '../text/patterns';
 import type { Span } from '../types';
 import { hintsAround, isBirthDate } from './context';
 import { CHINESE_FORMS } from './chineseForms';
@@ -22,6 +22,8 @@ const DATE_FORMS = [
 
 /** As in "rue du 8 mai 1945". */
 const namesAStreet = precededBy(`${anyOf('rue_du avenue_du place_du calle avenida straße_des')} `);
+
+const hasTwoDigitsAt = followedBy(' \\d\\d\\b');
 
 const UNTIL = anyOf('to and au et bis bis_zum und al y से');
 const RANGE_START = new RegExp(
@@ -57,12 +59,18 @@ function rangeStart(text: string, date: Match): Match[] {
   return [{ ...date, start: end - day.length, end, groups: { ...date.groups, [part]: day } }];
 }
 
+/** Elsewhere the "85" of "nov 30 85" could be a reading. In a birth date it is the year. */
+function birthDateSpan(text: string, { start, end, groups }: Match): Span {
+  const hasYearAfter = !groups.year && hasTwoDigitsAt(text, end);
+  return { kind: 'birthDate', start, end: hasYearAfter ? end + ' 85'.length : end };
+}
+
 export function findDates(text: string, languages: Languages, today: IsoDate): Span[] {
   const dates = writtenDates(text, languages);
   const dayOrder = dayOrderOf(dates, languages);
   return dates.map((date) => {
     // Its offset would give a birth date away.
-    if (isBirthDate(text, date)) return spanOf('birthDate', date);
+    if (isBirthDate(text, date)) return birthDateSpan(text, date);
     const parts = partsOf(date, dayOrder);
     const hints = date.groups.year ? {} : hintsAround(text, date);
     return { ...spanOf('date', date), offset: parts && offsetOf(parts, today, hints) };

@@ -20,7 +20,11 @@ const DAY_NUMBERS = new Map(numbered(DAYS_IN_WORDS));
 const MONTH_NUMBERS = new Map([...numbered(MONTHS), ...numbered(SHORT_MONTHS)]);
 
 function chineseNumber(written: string): number {
-  const [tens = '', ones] = written.replaceAll('零', '〇').replace('廿', '二十').split('十');
+  const [tens = '', ones] = written
+    .replaceAll('零', '〇')
+    .replace('元', '一')
+    .replace('廿', '二十')
+    .split('十');
   const digits = (part: string): number =>
     Number(Array.from(part, (digit) => CHINESE_DIGITS.indexOf(digit)).join(''));
   return ones === undefined ? digits(tens) : (digits(tens) || 1) * 10 + digits(ones);

@@ -89,7 +89,9 @@ function continuesName(passage: Passage, name: Name, word: Word): boolean {
 /** The given name in "DUPONT, Marie". */
 function followsSurname(name: Name, word: Word): boolean {
   const { first, words, isAnnounced } = name;
-  if (word.gap !== ', ' || words.length > 2 || isFieldName(word)) return false;
+  if (word.gap !== ', ' || isFieldName(word)) return false;
+  if (isInitial(word)) return fillsNameField(first) && word.next?.gap.startsWith('.') === true;
+  if (words.length > 2) return false;
   if (!looksLikeName(word)) return !first.entry.isGiven && endsNameField(name, word);
   if (first.shape === 'upper' || fillsNameField(first)) return !AFTER_A_PERSON.startingAt(word);
   return word.entry.isGiven && !first.entry.isGiven && !isAnnounced;

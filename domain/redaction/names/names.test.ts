@@ -37,6 +37,7 @@ test.each([
   ['Apellidos: Prado Nieto.\nEdad: 75 años', 'Apellidos: [NAME].\nEdad: 75 años'],
   ['PACIENTE: GOÑI ARRIETA, MIREN\nSexo: M', 'PACIENTE: [NAME]\nSexo: M'],
   ['Médico: Mª Ángeles Rico\nServicio de Urología', 'Médico: [NAME]\nServicio de Urología'],
+  ['Patient/in: Eze, Ngozi', 'Patient/in: [NAME]'],
   ['पति का नाम: छोटे लाल गंगवार', 'पति का नाम: [NAME]'],
 ])('hides the value of a name field: %j', (text, sent) => {
   expect(redacted(text)).toBe(sent);

@@ -20,6 +20,7 @@ test('ends an address field at the next field', () => {
 });
 
 test.each([
+  ['Elle vit avec sa fille à Figeac', 'Elle vit avec sa fille à [PLACE]'],
   ['I live in Bledington', 'I live in [PLACE]'],
   ['I was seen at Mayo Clinic', 'I was seen at [PLACE] Clinic'],
   ['Localidad/ Provincia: Alcalá de Henares, Madrid.', 'Localidad/ Provincia: [PLACE].'],

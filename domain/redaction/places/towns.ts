@@ -18,7 +18,7 @@ import {
   type Passage,
   type Word,
 } from '../text/passage';
-import { followedBy, spanOf, termsOf } from '../text/patterns';
+import { anyOf, followedBy, precededBy, spanOf, termsOf } from '../text/patterns';
 import { isFieldName, isFieldValue, phrases } from '../text/phrases';
 import type { Span } from '../types';
 
@@ -30,6 +30,8 @@ const INSTITUTIONS = phrases(places.INSTITUTIONS);
 const PREPOSITIONS = new Set(termsOf(places.BEFORE_A_TOWN));
 
 const MOST_WORDS = 5;
+const hasResidenceBefore = precededBy(`${anyOf(places.RESIDENCE_VERBS)}[^.\\n]{0,40} (?:in|a|en) `);
+const hasResidenceAfter = followedBy(' में रहत');
 const POSTCODE = /^\d\d(?!000)\d{3}$/;
 /** The date is blanked by now. */
 const opensDateLine = followedBy(', (?:den|am|le|a) \\0');
@@ -79,7 +81,10 @@ function institutionNames(passage: Passage, word: Word): Word[][] {
   );
 }
 
-function isAnnouncedTown(word: Word): boolean {
+function isAnnouncedTown({ text }: Passage, word: Word): boolean {
+  const isProper = word.shape !== 'lower' && meansNothingElse(word);
+  if (isProper && (hasResidenceBefore(text, word.start) || hasResidenceAfter(text, word.end)))
+    return true;
   if (RESIDENCE.endingAt(wordBefore(word))) return true;
   return LABELS.endingAt(word.previous) !== undefined && isFieldValue(word) && !isFieldName(word);
 }
@@ -110,7 +115,7 @@ function standsApart(first: Word, last: Word): boolean {
 
 function townName(passage: Passage, word: Word): Word[] {
   const listedEnd = TOWNS.startingAt(word);
-  if (isAnnouncedTown(word) && (listedEnd || opensTownName(word))) {
+  if (isAnnouncedTown(passage, word) && (listedEnd || opensTownName(word))) {
     return [word, withProvince(nameAfter(word).at(-1) ?? listedEnd ?? word)];
   }
   if (!listedEnd || word.entry.isReserved || word.entry.isMedical) return [];

@@ -12,7 +12,7 @@ interface Phrase {
   language: string;
 }
 
-const INSIDE_A_PHRASE = /^[ .'/-]{1,2}$/;
+const INSIDE_A_PHRASE = /^[ .'/(-]{1,2}$/;
 
 function farEnd(word: Word, keys: string[], direction: 'next' | 'previous'): Word | undefined {
   let current = word;
@@ -49,7 +49,7 @@ export function phrases(...vocabularies: Vocabulary[]): { startingAt: Finder; en
   return { startingAt: finder(forwards, 'next'), endingAt: finder(backwards, 'previous') };
 }
 
-const FIELD_GAP = /^\.? ?(?:[:=|]-?[ \t]?\n?|\t)$/;
+const FIELD_GAP = /^[.)]? ?(?:[:=|]-?[ \t]?\n?|\t)$/;
 
 /** Whether a word stands where a form field's value does, after a colon or a column gap. */
 export function isFieldValue(word: Word): boolean {
