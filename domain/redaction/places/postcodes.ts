@@ -4,13 +4,7 @@ import { hasUnitAt, isQuantity } from '../numbers/quantities';
 import { isCapitalised, wordAfter, type Passage, type Word } from '../text/passage';
 import { anyOf, matchesOf, oneOf } from '../text/patterns';
 import type { Range } from '../types';
-import {
-  endsAStreet,
-  firstBeforePostcode,
-  firstOfAddress,
-  isAddressNumber,
-  streetLineAbove,
-} from './extent';
+import { endsAStreet, firstBeforePostcode, firstOfAddress, streetLineAbove } from './extent';
 import type { Stretch } from './houseNumber';
 import { COUNTRIES, TOWNS } from './towns';
 

@@ -82,7 +82,7 @@ function institutionNames(passage: Passage, word: Word): Word[][] {
 }
 
 function isAnnouncedTown({ text }: Passage, word: Word): boolean {
-  const isProper = word.shape !== 'lower' && meansNothingElse(word);
+  const isProper = word.shape === 'devanagari' ? meansNothingElse(word) : looksLikeName(word);
   if (isProper && (hasResidenceBefore(text, word.start) || hasResidenceAfter(text, word.end)))
     return true;
   if (RESIDENCE.endingAt(wordBefore(word))) return true;
