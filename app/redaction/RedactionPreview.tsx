@@ -4,6 +4,7 @@ import { PrimaryButton } from '@/components/buttons/PrimaryButton';
 import { Dialog } from '@/components/dialogs/Dialog';
 import { Loading } from '@/components/states/Loading';
 import { Notice } from '@/components/states/Notice';
+import { Text } from '@/components/Text';
 import { useWording } from '@/components/wording';
 import { MAX_PREVIEW_LENGTH, type ConfirmedText } from '@/domain/redaction/confirmedText';
 import { outputOf } from '@/domain/redaction/draft';
@@ -69,7 +70,11 @@ export function RedactionPreview({
       onClose={onClose}
       footer={
         <>
-          {review.hidMore && <Notice tone="outside" text={t('redaction.hidMore')} />}
+          {review.hidMore && (
+            <Text role="alert" aria-live="polite" variant="hint" tone="outside">
+              {t('redaction.hidMore')}
+            </Text>
+          )}
           <PrimaryButton
             label={confirmLabel}
             disabled={!hasContent}

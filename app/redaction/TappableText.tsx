@@ -8,7 +8,6 @@ import { chunk } from '@/domain/collections';
 import type { Draft } from '@/domain/redaction/draft';
 import { piecesOf, type Piece } from '@/domain/redaction/pieces';
 import { tint, translucent } from '@/theme/colors';
-import { space } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
 /** Each word is a view of its own, so that a screen reader can reach it. Pages keep that quick. */
@@ -24,12 +23,11 @@ export function TappableText({ draft, onToggle }: Props): ReactNode {
   const pieces = piecesOf(draft);
   const pages = chunk(pieces, WORDS_A_PAGE);
   const page = Math.min(wantedPage, pages.length - 1);
-  const opening = page > 0 ? '' : draft.source.slice(0, pieces[0]?.start).trim();
+  if (pieces.length === 0) return <Text variant="row">{draft.source}</Text>;
   return (
     <View>
       {pages.length > 1 && <Pager page={page} count={pages.length} onChange={setPage} />}
       <View style={styles.lines}>
-        {opening ? <Text variant="row">{opening}</Text> : null}
         {pages[page]?.map((piece) => (
           <Word key={piece.start} piece={piece} onToggle={onToggle} />
         ))}
@@ -41,9 +39,10 @@ export function TappableText({ draft, onToggle }: Props): ReactNode {
 function Word({ piece, onToggle }: { piece: Piece } & Pick<Props, 'onToggle'>): ReactNode {
   const { t } = useWording();
   const { colors } = useTheme();
-  const { text, gap, mark } = piece;
+  const { opening, text, gap, mark } = piece;
   const hidden = mark?.hidden ?? false;
-  const punctuation = gap.replace(/\s+/g, ' ').trimEnd();
+  // Unlike padding, a space grows with the text size. Only a no-break one counts at a text's end.
+  const closing = gap.replace(/\s+/g, '\u00a0');
   const highlight = {
     backgroundColor: tint(colors.outside),
     borderColor: translucent(colors.outside, 0.35),
@@ -57,12 +56,9 @@ function Word({ piece, onToggle }: { piece: Piece } & Pick<Props, 'onToggle'>): 
           playHaptic('select');
           onToggle(piece);
         }}
-        style={({ pressed }) => [
-          styles.word,
-          gap !== gap.trimEnd() && styles.spaced,
-          pressed && styles.pressed,
-        ]}
+        style={({ pressed }) => [styles.word, pressed && styles.pressed]}
       >
+        {opening ? <Text variant="row">{opening}</Text> : null}
         <Text
           variant={hidden ? 'rowTitle' : 'row'}
           tone={hidden ? 'outside' : 'text'}
@@ -70,7 +66,7 @@ function Word({ piece, onToggle }: { piece: Piece } & Pick<Props, 'onToggle'>): 
         >
           {text}
         </Text>
-        {punctuation ? <Text variant="row">{punctuation}</Text> : null}
+        {closing ? <Text variant="row">{closing}</Text> : null}
       </Pressable>
       {gap.includes('\n') && <View style={styles.lineBreak} />}
     </>
@@ -112,7 +108,6 @@ const styles = StyleSheet.create({
   lines: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   lineBreak: { width: '100%' },
   word: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', minHeight: 32 },
-  spaced: { paddingRight: space.xs },
   pressed: { opacity: 0.5 },
   text: { flexShrink: 1 },
   hidden: { paddingHorizontal: 3, borderWidth: 1, borderRadius: 5 },

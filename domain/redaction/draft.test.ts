@@ -36,3 +36,10 @@ test('a name typed in front renumbers no one', () => {
   const edited = editDraft(draft, 'Dr. Lee said ask [NAME]');
   expect(checked([edited]).map(outputOf)).toEqual(['[NAME 2] said ask [NAME]']);
 });
+
+test('an opening bracket stays with the word after it', () => {
+  expect(piecesOf({ source: 'iron (low)', marks: [] })).toMatchObject([
+    { opening: '', text: 'iron', gap: ' ' },
+    { opening: '(', text: 'low', gap: ')' },
+  ]);
+});

@@ -3,6 +3,8 @@ import { addMarks, type Draft, type Mark } from './draft';
 import type { Range } from './types';
 
 export interface Piece extends Range {
+  /** The bracket or quotation mark that leans on it from the left. */
+  opening: string;
   text: string;
   /** The punctuation and space up to the next piece. */
   gap: string;
@@ -14,6 +16,8 @@ const TAPPABLE = /[\u3400-\u9fff]|(?:(?![\u3400-\u9fff])[\p{L}\p{M}\p{N}])+/gu;
 
 /** A number, an initial or one Chinese character means something else in each place. */
 const WHOLE_WORD = /^\p{L}.+|^.{5,}/u;
+
+const UP_TO_LAST_SPACE = /^.*\s/s;
 
 function wordsBetween(source: string, from: number, to: number): Range[] {
   return Array.from(source.slice(from, to).matchAll(TAPPABLE), (match) => ({
@@ -30,11 +34,15 @@ export function piecesOf({ source, marks }: Draft): Piece[] {
     ]),
     ...wordsBetween(source, marks.at(-1)?.end ?? 0, source.length),
   ];
-  return ranges.map((range, index) => ({
-    ...range,
-    text: source.slice(range.start, range.end),
-    gap: source.slice(range.end, ranges[index + 1]?.start),
-  }));
+  let opening = source.slice(0, ranges[0]?.start).trim();
+  return ranges.map((range, index) => {
+    const next = ranges[index + 1];
+    const between = source.slice(range.end, next?.start);
+    const gap = (next && UP_TO_LAST_SPACE.exec(between)?.[0]) ?? between;
+    const piece = { ...range, opening, text: source.slice(range.start, range.end), gap };
+    opening = between.slice(gap.length);
+    return piece;
+  });
 }
 
 function setHidden(draft: Draft, pieces: Piece[], hidden: boolean, placeholder: string): Draft {
