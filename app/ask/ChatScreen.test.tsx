@@ -76,6 +76,17 @@ test('a streaming reply redraws no earlier reply', async () => {
   expect(drawn.mock.calls).toEqual([['One two']]);
 });
 
+test('typing redraws no reply', async () => {
+  await ask(services, QUESTION);
+  await openApp(services);
+  await openSaved();
+  await screen.findByText(USUAL_REPLY);
+
+  const drawn = jest.spyOn(prose, 'blocksOf').mockClear();
+  await type('Your question', 'And then?');
+  expect(drawn).not.toHaveBeenCalled();
+});
+
 describe('when the provider cannot be reached', () => {
   beforeEach(async () => {
     services.ai.failWith('unreachable');

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/buttons/Button';
@@ -20,11 +20,14 @@ import type { Chat } from './useChat';
 /** Scrolled further than this, the user is reading something earlier and new words must not move it. */
 const NEAR_LATEST = 120;
 
-const renderMessage: ListRenderItem<StoredMessage> = ({ item }) => (
-  <View style={styles[item.role]}>
-    {item.role === 'user' ? <Question {...item} /> : <Reply message={item} />}
-  </View>
-);
+/** Typing in the field redraws the screen, but no message. */
+const MessageRow = memo(function MessageRow({ message }: { message: StoredMessage }): ReactNode {
+  return (
+    <View style={styles[message.role]}>
+      {message.role === 'user' ? <Question {...message} /> : <Reply message={message} />}
+    </View>
+  );
+});
 
 /** Upside down, so that it opens on the latest message and loads earlier pages only when reached. */
 export function MessageList({ chat, covered }: { chat: Chat; covered: Covered }): ReactNode {
@@ -65,7 +68,7 @@ export function MessageList({ chat, covered }: { chat: Chat; covered: Covered })
           ref={list}
           inverted
           data={items}
-          renderItem={renderMessage}
+          renderItem={({ item }) => <MessageRow message={item} />}
           ListHeaderComponent={items && <ChatEnd chat={chat} messages={items} />}
           onEndReached={loadMore}
           onContentSizeChange={showStart}

@@ -28,7 +28,13 @@ function DeleteButton({ id }: { id: string }): ReactNode {
   }
 
   return (
-    <Button label={t('handout.delete')} icon="trash" tone="danger" iconOnly onPress={remove} />
+    <Button
+      label={t('handout.delete')}
+      icon="trash-outline"
+      tone="danger"
+      iconOnly
+      onPress={remove}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { Button } from '@/components/buttons/Button';
+import { DeleteButton } from '@/components/buttons/DeleteButton';
 import { PrimaryButton } from '@/components/buttons/PrimaryButton';
 import { Card } from '@/components/cards/Card';
 import { useToast } from '@/components/dialogs/Overlays';
@@ -72,17 +72,7 @@ export function NoteScreen({ route }: StaticScreenProps<{ note?: Note }>): React
   return (
     <Screen
       title={t(note ? 'journal.note' : 'journal.newNote')}
-      actions={
-        note && (
-          <Button
-            label={t('common.delete')}
-            icon="trash-outline"
-            iconOnly
-            tone="danger"
-            onPress={remove}
-          />
-        )
-      }
+      actions={note && <DeleteButton onPress={remove} />}
       footer={
         <PrimaryButton
           label={t('journal.save')}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { buttonTint, translucent, type Tone } from '@/theme/colors';
-import { radius, space, TOUCH_TARGET } from '@/theme/layout';
+import { radius, space } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { Touchable } from './Touchable';
+import { FULL_TARGET, Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -44,7 +44,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={styles.target}
+      style={FULL_TARGET}
     >
       <View style={[styles.face, !bare && [styles.tinted, ground]]}>
         {busy && <ActivityIndicator size="small" color={color} />}
@@ -60,12 +60,6 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  target: {
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    maxWidth: '100%',
-    justifyContent: 'center',
-  },
   face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   tinted: {
     minHeight: 36,

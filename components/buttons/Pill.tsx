@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buttonTint, translucent } from '@/theme/colors';
-import { radius, space, TOUCH_TARGET } from '@/theme/layout';
+import { radius, space } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { Touchable } from './Touchable';
+import { FULL_TARGET, Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -41,7 +41,7 @@ export function Pill({
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}
-      style={styles.target}
+      style={FULL_TARGET}
     >
       <View style={[styles.face, ground]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
@@ -54,12 +54,6 @@ export function Pill({
 }
 
 const styles = StyleSheet.create({
-  target: {
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    maxWidth: '100%',
-    justifyContent: 'center',
-  },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

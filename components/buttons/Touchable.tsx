@@ -6,6 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { TOUCH_TARGET } from '@/theme/layout';
 import { playHaptic, type Haptic } from '../haptics';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -13,6 +14,15 @@ const PRESS = { duration: 90 };
 const SHRINK = 0.03;
 const FADE = 0.2;
 const DISABLED_OPACITY = 0.45;
+
+/** For a control that looks smaller than a thumb needs. */
+export const FULL_TARGET = {
+  minHeight: TOUCH_TARGET,
+  minWidth: TOUCH_TARGET,
+  maxWidth: '100%',
+  paddingVertical: 2,
+  justifyContent: 'center',
+} as const;
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress: () => void;

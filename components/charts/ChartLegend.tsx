@@ -35,11 +35,13 @@ export function ChartLegend({ bandName, trendName, marks }: LegendProps): ReactN
       {keys.length > 0 && (
         <Inline gap="lg">
           {keys.map(({ name, swatch }) => (
-            <Inline key={name} gap="xs" style={{ maxWidth: '100%' }}>
+            <Inline key={name} gap="xs" style={{ maxWidth: '100%', flexWrap: 'nowrap' }}>
               <Svg width={16} height={10}>
                 {swatch}
               </Svg>
-              <Text variant="hint">{name}</Text>
+              <Text variant="hint" style={{ flexShrink: 1 }}>
+                {name}
+              </Text>
             </Inline>
           ))}
         </Inline>

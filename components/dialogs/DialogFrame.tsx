@@ -108,5 +108,10 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.lg,
   },
-  footer: { gap: space.xs, paddingHorizontal: PADDING, paddingBottom: space.md },
+  footer: {
+    gap: space.xs,
+    paddingHorizontal: PADDING,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
 });

@@ -29,7 +29,11 @@ export function SearchField({ label, value, onChangeText }: Props): ReactNode {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={{ paddingLeft: 38, paddingRight: TOUCH_TARGET, backgroundColor: colors.card }}
+        style={{
+          paddingLeft: 38,
+          paddingRight: value ? TOUCH_TARGET : 0,
+          backgroundColor: colors.card,
+        }}
       />
       <View style={styles.icon}>
         <Icon name="search-outline" size={17} tone="muted" />

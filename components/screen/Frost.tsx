@@ -5,7 +5,7 @@ import { translucent } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 
 // Android tints without blurring, so it needs a denser wash to keep the bar's words clear.
-const WASH_OPACITY = Platform.OS === 'android' ? 0.94 : 0.66;
+const WASH_OPACITY = Platform.OS === 'android' ? 0.94 : 0.78;
 
 /** Frosted glass that fills its parent. */
 export function Frost(): ReactNode {

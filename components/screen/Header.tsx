@@ -7,8 +7,10 @@ import { Text } from '../Text';
 import { Title } from '../Title';
 import { useWording } from '../wording';
 
-/** A title longer than the screen's width over this, in letters, takes the smaller size. */
-const POINTS_A_LETTER = 24;
+/** A title that would not fit on one line takes the smaller size. */
+const POINTS_A_LETTER = 16;
+const MARGINS_WIDTH = 48;
+const ACTIONS_WIDTH = 100;
 
 export interface HeaderProps {
   title: string;
@@ -31,7 +33,8 @@ export function Header({ title, subtitle, actions }: HeaderProps): ReactNode {
   const navigation = use(NavigationContext);
   const { width } = useWindowDimensions();
   const pushed = navigation?.getState().type === 'stack';
-  const long = title.length > width / POINTS_A_LETTER;
+  const room = width - MARGINS_WIDTH - (actions ? ACTIONS_WIDTH : 0);
+  const long = title.length * POINTS_A_LETTER > room;
   return (
     <View style={styles.header}>
       {pushed && <BackButton onPress={() => navigation.goBack()} />}

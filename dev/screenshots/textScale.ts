@@ -6,7 +6,8 @@ export async function enlargeText(page: Page, scale: number): Promise<void> {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span')];
     const sizes = texts.map((text) => {
       const { fontSize, lineHeight, fontFamily } = getComputedStyle(text);
-      const fixed = fontFamily.includes('ionicons') || text.closest('[role="tab"]');
+      const fixed =
+        fontFamily.includes('ionicons') || text.closest('[role="tab"], [role="slider"]');
       const inTitle = text.parentElement?.closest('[role="heading"]');
       const factor = fixed ? 1 : Math.min(wanted, inTitle ? 1.15 : wanted);
       return {

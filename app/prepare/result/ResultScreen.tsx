@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AiTag } from '@/components/AiTag';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/buttons/Button';
+import { DeleteButton } from '@/components/buttons/DeleteButton';
 import { PrimaryButton } from '@/components/buttons/PrimaryButton';
 import { Card } from '@/components/cards/Card';
 import { Disclaimer } from '@/components/Disclaimer';
@@ -100,13 +101,7 @@ export function ResultScreen({ route }: StaticScreenProps<{ id: string }>): Reac
             iconOnly
             onPress={() => setEditing(true)}
           />
-          <Button
-            label={t('common.delete')}
-            icon="trash-outline"
-            iconOnly
-            tone="danger"
-            onPress={remove}
-          />
+          <DeleteButton onPress={remove} />
         </>
       }
       footer={

@@ -16,6 +16,7 @@ async function createLink(phone: Phone): Promise<void> {
 async function askToRevoke(phone: Phone): Promise<void> {
   await createLink(phone);
   await phone.tap(phone.t('handout.link.revoke'));
+  await phone.see(phone.t('handout.link.revokeMessage'));
 }
 
 export const scenes: Scene[] = [
