@@ -32,9 +32,9 @@ function RecoveryCode({ code }: { code: string }): ReactNode {
   });
   return (
     <Field label={t('data.recoveryCode')}>
-      <Inline accessible aria-label={code} gap="xs" style={boxSurface(colors)}>
+      <Inline accessible aria-label={code} gap="xs" style={[boxSurface(colors), styles.code]}>
         {code.match(GROUP_WITH_ITS_DASH)?.map((group, index) => (
-          <Text key={index} variant="action" tone="text" style={styles.group}>
+          <Text key={index} variant="action" tone="text" centered style={styles.group}>
             {group}
           </Text>
         ))}
@@ -107,4 +107,7 @@ export function BackupDialog({ code, onClose }: { code: string; onClose: () => v
   );
 }
 
-const styles = StyleSheet.create({ group: { minWidth: '28%', flexGrow: 1, letterSpacing: 1 } });
+const styles = StyleSheet.create({
+  code: { justifyContent: 'center' },
+  group: { minWidth: '26%', letterSpacing: 1 },
+});

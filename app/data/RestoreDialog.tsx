@@ -12,7 +12,11 @@ import { BackupError, type BackupRefusal } from '@/domain/backup/refusal';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import type { PickedFile } from '@/services/picker/types';
+import { TOUCH_TARGET } from '@/theme/layout';
 import { checkBackupFile, restoreBackup } from '@/workflows/backup/restore';
+
+/** The field wraps, so that the whole code shows at any text size. */
+const ONE_LINE_AT_FIRST = { minHeight: TOUCH_TARGET };
 
 interface Props {
   restore?: typeof restoreBackup;
@@ -110,6 +114,7 @@ export function RestoreDialog({ restore = restoreBackup, onRestored, onClose }: 
         autoCapitalize="characters"
         autoCorrect={false}
         multiline
+        style={ONE_LINE_AT_FIRST}
         submitBehavior="blurAndSubmit"
         value={typedCode}
         onChangeText={setTypedCode}
