@@ -15,6 +15,14 @@ import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 
 const controls = { DatePicker: Platform.OS === 'web' ? BrowserDatePicker : NativeDatePicker };
 
+// A phone's multiline fields grow with their text, and a browser's do only when told to.
+if (Platform.OS === 'web') {
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
+}
+
 async function start(): Promise<Services> {
   const services = await createDevServices();
   await fillWithSamples(services);
