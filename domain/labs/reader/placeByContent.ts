@@ -29,11 +29,12 @@ function valueIn(figures: Field[]): Field | undefined {
   return number === 0 || number === 1 ? figures[number] : figures.find(couldBeValue);
 }
 
-/** Whatever stands between a name and its unit was meant as the value. */
+/** Whatever stands between a name and its unit, or with digits before its range, was meant as the value. */
 function illegibleValueIn(fields: Field[]): Field | undefined {
-  const [name, value, unit] = fields;
-  const isInPlace = name?.kind === 'text' && value?.kind === 'text' && unit?.kind === 'unit';
-  return isInPlace && !isKnown(value.text) ? value : undefined;
+  const [name, value, next] = fields;
+  if (name?.kind !== 'text' || value?.kind !== 'text' || isKnown(value.text)) return undefined;
+  const isInPlace = next?.kind === 'unit' || (next?.kind === 'range' && /^\d/.test(value.text));
+  return isInPlace ? value : undefined;
 }
 
 /** Without headings, a line reads as a name, then its value, then the rest by their forms. */

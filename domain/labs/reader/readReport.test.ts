@@ -192,6 +192,12 @@ describe('photos', () => {
     ]);
   });
 
+  test('keeps a row whose value is garbled, and marks it', () => {
+    expect(
+      readPhotographed(`${COLLECTED}${GLUCOSE_LINE}\nUrea       2B q     15-45`),
+    ).toMatchObject([{}, { name: 'Urea', doubts: ['unclearText'] }]);
+  });
+
   test('marks a high value that lacks the mark that other high values have', () => {
     const report = `${COLLECTED}${GLUCOSE_LINE}\nUrea       52 H   mg/dL    15-45`;
     expect(readPhotographed(report)).toMatchObject([{ doubts: ['unclearText'] }, { doubts: [] }]);
