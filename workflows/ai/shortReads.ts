@@ -54,7 +54,9 @@ export async function writeReadOnDevice(services: Services, read: Read): Promise
   const { instructions, messages } = writePrompt(material, read.kind, language);
   const prompt = messages.map(({ content }) => content).join('\n');
   const text = (await onDeviceModel.write({ instructions, prompt }).catch(() => '')).trim();
-  if (!text) return false;
+  // Delete all may have run while the model was writing.
+  const { disclaimerAcceptedAt } = await loadSettings(services);
+  if (!text || !disclaimerAcceptedAt) return false;
 
   await saveReadProse(db, {
     readId: read.id,

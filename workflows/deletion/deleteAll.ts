@@ -33,10 +33,14 @@ function linksIn(order: Uint8Array): PendingRevocation[] {
   }
 }
 
+export async function isDeleteAllUnderWay({ files }: Services): Promise<boolean> {
+  return Boolean(await files.size(ORDER));
+}
+
 /** Carries out a Delete all that has been ordered, if there is one. Each step can be repeated. */
 export async function finishDeleteAll(services: Services): Promise<void> {
   const { db, files } = services;
-  if (!(await files.size(ORDER))) return;
+  if (!(await isDeleteAllUnderWay(services))) return;
   try {
     await eraseEverything(services);
     await openDatabase(services);

@@ -1,5 +1,6 @@
 import { usually } from '@/test/fakes/health';
 import { createFakeServices, createOnboardedServices } from '@/test/fakes/services';
+import { orderDeleteAll } from '@/workflows/deletion/deleteAll';
 import { openDatabase } from '@/workflows/openDatabase';
 import { refreshInBackground } from './refreshInBackground';
 
@@ -36,4 +37,11 @@ it('creates no database where there is none', async () => {
   const services = createFakeServices();
   await refreshInBackground(services);
   expect(await services.dbFile.exists()).toBe(false);
+});
+
+it('reads nothing while a Delete all is unfinished', async () => {
+  const services = await createOnboardedServices();
+  await orderDeleteAll(services);
+  await refreshInBackground(services);
+  expect(services.health.dailyRequests).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import type { Services } from '@/services/types';
+import { isDeleteAllUnderWay } from '@/workflows/deletion/deleteAll';
 import { openDatabase } from '@/workflows/openDatabase';
 import { syncHealth } from '@/workflows/reads/sync';
 import { loadSettings } from '@/workflows/settings';
@@ -6,7 +7,7 @@ import { publishSnapshot } from './publish';
 
 /** Brings the widgets and the watch up to date with no screen open. It sends nothing. */
 export async function refreshInBackground(services: Services): Promise<void> {
-  if (!(await services.dbFile.exists())) return;
+  if (!(await services.dbFile.exists()) || (await isDeleteAllUnderWay(services))) return;
   await openDatabase(services);
   const { onboardedAt } = await loadSettings(services);
   if (!onboardedAt) return;
