@@ -5,7 +5,7 @@ const babel = iosPreset.transform[SOURCE_FILES];
 
 // These packages ship only ES modules, so Babel has to see them too.
 const [untransformed, ...otherUntransformed] = iosPreset.transformIgnorePatterns;
-const ES_MODULES = 'd3-|internmap|unpdf|@kingstinct';
+const ES_MODULES = 'd3-|internmap|unpdf|@kingstinct|@noble';
 
 const shared = {
   transform: { '\\.mjs$': babel },

@@ -1,11 +1,11 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Timestamp } from '../calendar';
 import type { Handout } from './types';
 
 /** Only the token's holder can name this id, so the service needs no secret to know the owner. */
 export function linkIdOf(ownerToken: string): string {
-  return bytesToHex(sha256(ownerToken)).slice(0, 32);
+  return bytesToHex(sha256(utf8ToBytes(ownerToken))).slice(0, 32);
 }
 
 /** A browser never sends what follows the `#`, so the service never sees the key. */

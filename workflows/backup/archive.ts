@@ -1,4 +1,4 @@
-import { concatBytes, utf8ToBytes } from '@noble/hashes/utils';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Row, TableName } from '@/db/backup';
 import { HEADER_BYTES, keyFrom, makeHeader, SALT_BYTES } from '@/domain/backup/header';
 import { BackupError } from '@/domain/backup/refusal';

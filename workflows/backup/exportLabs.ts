@@ -1,4 +1,4 @@
-import { utf8ToBytes } from '@noble/hashes/utils';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { readExportableResults } from '@/db/labExport';
 import type { Services } from '@/services/types';
 import { outgoingPath, shareOutgoing } from './outgoing';

@@ -1,4 +1,4 @@
-import { utf8ToBytes } from '@noble/hashes/utils';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { keepForRevoking, listLinksToRevoke } from '@/db/linksToRevoke';
 import type { PendingRevocation } from '@/db/revocations';
 import { SECRET_NAMES } from '@/services/secrets/types';

@@ -1,4 +1,4 @@
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { findHandout, updateHandout } from '@/db/handouts';
 import { linkIdOf, linkStateOf, linkUrlOf } from '@/domain/handout/link';
 import { LinkError } from '@/services/links/types';

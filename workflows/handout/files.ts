@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Page } from '@/domain/handout/page';
 import type { Services } from '@/services/types';
 
@@ -11,7 +11,7 @@ export function handoutFolder(handoutId: string): string {
 
 /** Named after what it holds, so that a new version never overwrites the one in use. */
 export function pdfPathOf(handoutId: string, page: Page): string {
-  return `${handoutFolder(handoutId)}/${bytesToHex(sha256(JSON.stringify(page))).slice(0, 16)}.pdf`;
+  return `${handoutFolder(handoutId)}/${bytesToHex(sha256(utf8ToBytes(JSON.stringify(page)))).slice(0, 16)}.pdf`;
 }
 
 const previewPathOf = (pdfPath: string): string => `${pdfPath}.jpg`;
