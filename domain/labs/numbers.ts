@@ -46,6 +46,7 @@ function readInStyle(text: string, style: NumberStyle): PrintedNumber | null {
  */
 export function parseNumber(text: string, style: NumberStyle | null): PrintedNumber | null {
   const point = readInStyle(text, 'point');
+  if (point && style === 'point') return point;
   const comma = readInStyle(text, 'comma');
   if (!point || !comma || point.value === comma.value) return point ?? comma;
   return style && { point, comma }[style];
@@ -62,8 +63,9 @@ export function isAmbiguousNumber(text: string): boolean {
 
 /** Null when the numbers give no evidence, or conflicting evidence. */
 export function inferNumberStyle(numbers: readonly string[]): NumberStyle | null {
+  const marked = numbers.filter((text) => !UNGROUPED.test(text));
   const unreadableIn = (style: NumberStyle): number =>
-    numbers.filter((text) => readInStyle(text, style) === null).length;
+    marked.filter((text) => readInStyle(text, style) === null).length;
   const forPoint = unreadableIn('comma');
   const forComma = unreadableIn('point');
   if (forPoint > 0 && forPoint >= forComma * CLEAR_MAJORITY) return 'point';

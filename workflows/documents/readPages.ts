@@ -29,6 +29,9 @@ const MIN_TEXT_CHARACTERS = 120;
 /** About 250 dots an inch on A4, which keeps the decimal points of small print. */
 const SCAN_LONG_SIDE = 3000;
 
+/** A tap that is answered within this time feels immediate. */
+const MAX_BUSY_MS = 80;
+
 const characterCount = (boxes: TextBox[]): number =>
   boxes.reduce((count, box) => count + box.text.length, 0);
 
@@ -47,10 +50,14 @@ async function readInTurn<Item>(
   { onProgress, signal }: ReadOptions,
 ): Promise<Page[] | null> {
   const pages: Page[] = [];
+  let respondedAt = -Infinity;
   for (const item of items) {
     const number = pages.length + 1;
     onProgress?.({ page: number, pageCount: items.length });
-    await letScreenRespond();
+    if (performance.now() - respondedAt > MAX_BUSY_MS) {
+      await letScreenRespond();
+      respondedAt = performance.now();
+    }
     if (signal?.aborted) break;
     pages.push(await read(item, number));
   }

@@ -10,6 +10,8 @@ import { isBandLabel, isKnown } from './words';
 
 /** A doubtful row counts when a sure one lies within this many text heights, in the same column. */
 const NEIGHBOURHOOD = 12;
+/** A lone number is no range. */
+const RANGE_SIGN = /[^\d\s.,]/;
 const EVERYDAY_UNIT = /^(?:kg|lbs?|cm|bpm|hours?|hrs?|days?)$/i;
 const MIN_SCALE_STEPS = 4;
 /** A bill gives a test's quantity, price and amount. */
@@ -35,7 +37,7 @@ function evidenceFor({ row, value, unit, range }: Result): Evidence {
     known,
     fits: known && identify(cells).unitDoubt === null,
     unit: isUnit(cells.unit),
-    range: /[^\d\s.,]/.test(range) || row.main.high !== undefined || row.main.low !== undefined,
+    range: RANGE_SIGN.test(range) || row.main.high !== undefined || row.main.low !== undefined,
     headed: row.main.isHeaded,
   };
 }
@@ -90,6 +92,9 @@ function judge(result: Result): Verdict {
   const { row, value } = result;
   if (isPaperwork(row.name) || isVitalSign(row.name) || isScale(row.main)) return 'no';
   if (EVERYDAY_UNIT.test(result.unit)) return 'no';
+  // Most rows are this plain, and need no look in the catalogue.
+  if (value.kind === 'number' && isUnit(result.unit) && RANGE_SIGN.test(result.range))
+    return 'sure';
   if (value.kind === 'number') return judgeNumber(result, evidenceFor(result));
   if (value.kind === 'limit') return judgeLimit(result, evidenceFor(result));
   return isNoResult(value.text) ? 'no' : judgeWords(result, evidenceFor(result));

@@ -32,6 +32,7 @@ function splitAtSeparators(cell: Cell): Field[] {
     .split(SEPARATOR)
     .map((part) => part.replace(LOOSE_PUNCTUATION, '').replace(UNFINISHED_ASIDE, ''))
     .filter((part) => part !== '');
+  if (parts[0] === cell.text) return [{ ...cell, kind: kindOf(cell.text), runsOn: false }];
   return spread(
     cell,
     parts.map((text) => ({ text, kind: kindOf(text) })),

@@ -55,16 +55,14 @@ function goTogether(first: Field, second: Field): boolean {
 const isAside = ({ kind }: Field): boolean => kind === 'unit' || kind === 'mark';
 
 /** Gives each field a column, keeping their order, at the least total cost. */
-export function placeUnderHeadings({ fields, line }: Strip, columns: Column[]): PlacedField[] {
+function cheapestColumns({ fields, line }: Strip, columns: Column[]): Column[] {
   let placings: Placing[] = [];
-  // Bars part cells that need not line up with their headings.
-  const isUnaligned = fields.length === columns.length && line.cells[0]?.text.includes('|');
   fields.forEach((field, position) => {
     const previous = fields[position - 1];
     const sharing = previous && !goTogether(previous, field) ? SHARED_COLUMN : 0;
     let cheapestToLeft: Placing | undefined;
     placings = columns.map((column, index) => {
-      const own = isUnaligned ? Math.abs(index - position) : costOf(field, column, line.height);
+      const own = costOf(field, column, line.height);
       const [same, toLeft] = [placings[index], cheapestToLeft];
       if (!same) return { cost: own, column };
       if (!toLeft || same.cost < toLeft.cost) cheapestToLeft = same;
@@ -77,7 +75,21 @@ export function placeUnderHeadings({ fields, line }: Strip, columns: Column[]): 
   const chosen: Column[] = [];
   let placing = placings.sort((a, b) => a.cost - b.cost)[0];
   for (; placing; placing = placing.before) chosen.unshift(placing.column);
-  return fields.map((field, index) => ({
+  return chosen;
+}
+
+/** Whether each column has one field: right under it, or between bars, which need not line up. */
+function fillsEachColumn({ fields, line }: Strip, columns: Column[]): boolean {
+  if (fields.length !== columns.length) return false;
+  if (line.cells[0]?.text.includes('|')) return true;
+  return fields.every(
+    (field, index) => columns[index] && costOf(field, columns[index], line.height) === 0,
+  );
+}
+
+export function placeUnderHeadings(strip: Strip, columns: Column[]): PlacedField[] {
+  const chosen = fillsEachColumn(strip, columns) ? columns : cheapestColumns(strip, columns);
+  return strip.fields.map((field, index) => ({
     ...field,
     role: chosen[index]?.role ?? 'unknown',
     column: chosen[index],

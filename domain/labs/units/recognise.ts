@@ -92,11 +92,11 @@ export const unitMeanings = memoise((printed): Unit[] => {
     .map((unit) => (basis ? { ...unit, kind: `${unit.kind} ${basis}` } : unit));
 });
 
-export function isUnit(cell: string): boolean {
+export const isUnit = memoise((cell): boolean => {
   const isBlank = (): boolean => /^1?$/.test(plainSpelling(cell));
   const [meaning] = unitMeanings(cell);
   return meaning !== undefined && !(meaning === NO_UNIT && isBlank());
-}
+});
 
 /** A unit, or one word with the shape of a misread one, such as "rng/dL". */
 export function looksLikeUnit(text: string): boolean {
