@@ -59,6 +59,7 @@ const HERMES_GAPS = {
   'no-restricted-properties': [
     'error',
     { property: 'toSorted', message },
+    { property: 'matchAll', message: 'Hermes loses its named groups. Use execAll.' },
     { object: 'Object', property: 'groupBy', message },
     { object: 'Map', property: 'groupBy', message },
     { object: 'AbortSignal', property: 'any', message },

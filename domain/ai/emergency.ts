@@ -1,4 +1,5 @@
 import { DENIALS, MEDICAL_EMERGENCY, SELF_HARM } from '@/data/ai/emergencyPhrases';
+import { execAll } from '../execAll';
 import { foldText } from '../journal/foldText';
 import { anyPhrase } from './phrases';
 
@@ -19,6 +20,6 @@ function isDenied(text: string, { index, 0: phrase }: RegExpExecArray): boolean 
 export function emergencyIn(text: string): 'medical' | 'selfHarm' | null {
   const folded = foldText(text);
   if (SELF_HARM_PHRASE.test(folded)) return 'selfHarm';
-  const phrases = [...folded.matchAll(MEDICAL_PHRASE)];
+  const phrases = execAll(MEDICAL_PHRASE, folded);
   return phrases.some((phrase) => !isDenied(folded, phrase)) ? 'medical' : null;
 }

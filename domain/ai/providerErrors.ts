@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS, type Timestamp } from '../calendar';
+import { execAll } from '../execAll';
 import { AiError } from './state';
 
 /** A provider's answer to a request that failed. Header names are in lower case. */
@@ -22,7 +23,7 @@ const UNIT_MS: Record<string, number> = { ms: 1, s: 1000, m: MINUTE_MS, h: HOUR_
 function instantIn(header: string, now: Date): number {
   const duration = SECONDS.test(header) ? `${header}s` : header;
   if (!DURATION.test(duration)) return Date.parse(header);
-  return [...duration.matchAll(DURATION_PART)].reduce(
+  return execAll(DURATION_PART, duration).reduce(
     (instant, [, amount, unit = '']) => instant + Number(amount) * (UNIT_MS[unit] ?? NaN),
     now.getTime(),
   );

@@ -9,3 +9,9 @@ test.each<[Script, Record<Script, string>]>([
   const boxes = await recogniseAnyScript(async (tried) => typeset(seen[tried]));
   expect(boxes).toEqual(typeset(seen[script]));
 });
+
+test('takes the Hindi reading of a page that was also misread as Chinese', async () => {
+  const seen = { chinese: '呆叶四 96', devanagari: 'परिणाम 96', latin: 'TEH 96' };
+  const boxes = await recogniseAnyScript(async (tried) => typeset(seen[tried]));
+  expect(boxes).toEqual(typeset(seen.devanagari));
+});

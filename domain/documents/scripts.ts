@@ -2,9 +2,9 @@ import type { TextBox } from './types';
 
 export type Script = 'latin' | 'chinese' | 'devanagari';
 
-const OWN_LETTERS = [
-  ['chinese', /[\u4e00-\u9fff]/g],
-  ['devanagari', /[\u0900-\u097f]/g],
+const SCRIPTS = [
+  { script: 'chinese', letters: /[\u4e00-\u9fff]/g, usualWords: /结果|项目|参考|姓名|医院|患者/ },
+  { script: 'devanagari', letters: /[\u0900-\u097f]/g, usualWords: /परिणाम|रिपोर्ट|नाम|दिनांक|रोगी/ },
 ] as const;
 
 /** A recogniser sees a few letters of its own script in any picture. */
@@ -14,10 +14,13 @@ const MIN_SHARE = 0.08;
 export async function recogniseAnyScript(
   recognise: (script: Script) => Promise<TextBox[]>,
 ): Promise<TextBox[]> {
-  for (const [script, letters] of OWN_LETTERS) {
+  let likely: TextBox[] | undefined;
+  for (const { script, letters, usualWords } of SCRIPTS) {
     const boxes = await recognise(script);
     const text = boxes.map((box) => box.text).join('');
-    if ((text.match(letters)?.length ?? 0) > text.length * MIN_SHARE) return boxes;
+    // Another script can be misread as these letters, but not as these words.
+    if (usualWords.test(text)) return boxes;
+    if ((text.match(letters)?.length ?? 0) > text.length * MIN_SHARE) likely ??= boxes;
   }
-  return recognise('latin');
+  return likely ?? recognise('latin');
 }

@@ -4,6 +4,7 @@ import { es } from '@/data/journal/es';
 import { fr } from '@/data/journal/fr';
 import { hi } from '@/data/journal/hi';
 import { zhHans } from '@/data/journal/zh-Hans';
+import { execAll } from '../execAll';
 import type { Language } from '../language';
 import { foldText } from './foldText';
 import { TAGS, type Tag } from './tags';
@@ -69,7 +70,7 @@ export function findTerms(folded: string, appLanguage: Language): Term[] {
   const matches = languages
     .flatMap(patternsOf)
     .flatMap(([meaning, pattern]) =>
-      [...folded.matchAll(pattern)].map((match) => ({
+      execAll(pattern, folded).map((match) => ({
         meaning,
         start: match.index,
         end: match.index + match[0].length,

@@ -1,5 +1,6 @@
 import { MONTH_NAMES } from '@/data/labs/months';
 import { dateFromParts, type IsoDate } from '../calendar';
+import { execAll } from '../execAll';
 import { anyWord, fold, withAsciiDigits } from './text';
 import type { DayOrder } from './types';
 
@@ -51,7 +52,7 @@ export function findDates(text: string): FoundDate[] {
   if (!/\d\d/.test(searched)) return [];
   const found: FoundDate[] = [];
   for (const pattern of SPELLINGS) {
-    for (const match of searched.matchAll(pattern)) {
+    for (const match of execAll(pattern, searched)) {
       const { year = '', month = '', day = '' } = match.groups ?? {};
       const [start, end] = [match.index, match.index + match[0].length];
       const dayFirst = dateOf(year, month, day);
@@ -128,6 +129,6 @@ const ROLE_LABEL = anyWord(
 
 /** What the words before a date say that it is. The last label counts, as it is the nearest. */
 export function dateRole(label: string): DateRole | null {
-  const last = [...fold(label).matchAll(ROLE_LABEL)].pop();
+  const last = execAll(ROLE_LABEL, fold(label)).pop();
   return ROLES.find((_, index) => last?.[index + 1]) ?? null;
 }

@@ -1,3 +1,4 @@
+import { execAll } from '../execAll';
 import { LEADING_COMPARATOR, readComparator, TRAILING_COMPARATOR } from './comparators';
 import { memoise } from './memoise';
 import { detachPowerOfTen, isNumber, NUMBER, parseNumber } from './numbers';
@@ -72,7 +73,7 @@ function leadingUnit(text: string): string {
 }
 
 function findBands(text: string): Band[] {
-  const matches = [...text.matchAll(BAND)];
+  const matches = execAll(BAND, text);
   const ends = matches.map((match) => match.index + match[0].length);
   return matches.map((match, index) => {
     const following = trimPunctuation(text.slice(ends[index], matches[index + 1]?.index));

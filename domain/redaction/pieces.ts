@@ -1,4 +1,5 @@
 /** A draft as the words that the user can tap. */
+import { execAll } from '../execAll';
 import { addMarks, type Draft, type Mark } from './draft';
 import type { Range } from './types';
 
@@ -20,7 +21,7 @@ const WHOLE_WORD = /^\p{L}.+|^.{5,}/u;
 const UP_TO_LAST_SPACE = /^.*\s/s;
 
 function wordsBetween(source: string, from: number, to: number): Range[] {
-  return Array.from(source.slice(from, to).matchAll(TAPPABLE), (match) => ({
+  return execAll(TAPPABLE, source.slice(from, to)).map((match) => ({
     start: from + match.index,
     end: from + match.index + match[0].length,
   }));

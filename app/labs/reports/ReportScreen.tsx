@@ -1,7 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ExplainButton } from '@/app/ai/ExplainButton';
-import { Button } from '@/components/buttons/Button';
+import { DeleteButton } from '@/components/buttons/DeleteButton';
 import { Card } from '@/components/cards/Card';
 import { CardSlice } from '@/components/cards/CardSlice';
 import { Disclaimer } from '@/components/Disclaimer';
@@ -55,15 +55,7 @@ export function ReportScreen({ route }: StaticScreenProps<{ sourceDocId: string 
     <ListScreen
       title={t('labs.reports.one')}
       subtitle={describeImport(labImport, wording)}
-      actions={
-        <Button
-          label={t('common.delete')}
-          icon="trash-outline"
-          iconOnly
-          tone="danger"
-          onPress={remove}
-        />
-      }
+      actions={<DeleteButton onPress={remove} />}
       footer={
         <>
           {results.length > 0 && <ExplainButton sourceDocId={sourceDocId} />}

@@ -1,6 +1,7 @@
 import { FEMALE_WORDS, MALE_WORDS, SEX_LABELS } from '@/data/labs/reportWords';
 import { lineText } from '@/domain/documents/page';
 import type { Line } from '@/domain/documents/types';
+import { execAll } from '@/domain/execAll';
 import { splitRange } from '../range';
 import { anyWord, fold, wholeText, wordsOf } from '../text';
 
@@ -37,7 +38,7 @@ export function patientSex(lines: Line[]): Sex | null {
 
 /** Of "Men: 13-17 Women: 12-15", the part for one sex. Any other text comes back whole. */
 export function partForSex(range: string, sex: Sex): string {
-  const words = [...range.matchAll(LABEL_WORD)].map(({ 0: word, index }) => ({
+  const words = execAll(LABEL_WORD, range).map(({ 0: word, index }) => ({
     word: fold(word),
     index,
   }));

@@ -1,5 +1,6 @@
 /** Builds patterns for folded, lower-case text out of vocabularies. */
 import type { Vocabulary } from '@/data/redaction/vocabulary';
+import { execAll } from '@/domain/execAll';
 import type { Kind, Range, Span } from '../types';
 import { foldTerm } from './fold';
 
@@ -56,14 +57,12 @@ export interface Match extends Range {
 }
 
 export function matchesOf(pattern: RegExp, text: string): Match[] {
-  const matches: Match[] = [];
-  pattern.lastIndex = 0;
-  // Unlike `matchAll`, this doesn't copy the pattern, which Hermes may then compile again.
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-    const { index: start, 0: value, groups = {} } = match;
-    matches.push({ start, end: start + value.length, value, groups });
-  }
-  return matches;
+  return execAll(pattern, text).map(({ index: start, 0: value, groups = {} }) => ({
+    start,
+    end: start + value.length,
+    value,
+    groups,
+  }));
 }
 
 export function spanOf(kind: Kind, first: Range, last: Range = first): Span {
