@@ -13,6 +13,8 @@ const MARKED_DIGITS = String.raw`(?:\d+(?:[.,]\d+)*|[.,]\d+)(?:[eE][-+]\d{1,2})?
 export const NUMBER = `[-+−]?(?:${SPACED_THOUSANDS}|${MARKED_DIGITS})`;
 
 const UNGROUPED = /^\d*$/;
+/** Most numbers are this simple, and need none of the other patterns. */
+export const SIMPLE_NUMBER = /^\d{1,9}(?:\.(\d{1,9}))?$/;
 const THOUSANDS = /^[1-9]\d{0,2}([, '’])\d{3}(?:\1\d{3})*$/;
 const LAKHS = /^[1-9]\d?(?:,\d{2})+,\d{3}$/;
 const PARTS = /^([-+]?)([\d, '’]*)(?:\.(\d+))?(?:e([-+]\d+))?$/i;
@@ -29,6 +31,9 @@ export function detachPowerOfTen(text: string): string {
 }
 
 function readInStyle(text: string, style: NumberStyle): PrintedNumber | null {
+  const simple = style === 'point' && SIMPLE_NUMBER.exec(text);
+  if (simple) return { value: Number(text), decimals: simple[1]?.length ?? 0 };
+
   const parts = PARTS.exec((style === 'point' ? text : swapMarks(text)).replace('−', '-'));
   if (!parts) return null;
   const [, sign = '', whole = '', fraction = '', exponent = '0'] = parts;

@@ -1,5 +1,5 @@
 import { LEADING_COMPARATOR, readComparator } from './comparators';
-import { detachPowerOfTen, isNumber, NUMBER } from './numbers';
+import { detachPowerOfTen, isNumber, NUMBER, SIMPLE_NUMBER } from './numbers';
 import { fold, tidy, wholeText } from './text';
 import type { Comparator } from './types';
 import { isUnit, looksLikeUnit } from './units/recognise';
@@ -88,6 +88,7 @@ function splitUnitAndFlag(text: string): Pick<ValueParts, 'unit' | 'flag'> | nul
 
 /** Null when the cell is anything but one number with, at most, a comparator, a unit and a mark. */
 export function splitValue(cell: string): ValueParts | null {
+  if (SIMPLE_NUMBER.test(cell)) return { comparator: null, number: cell, unit: '', flag: '' };
   const text = detachPowerOfTen(tidy(cell));
   const match = text.length <= MAX_VALUE_LENGTH && VALUE.exec(text);
   if (!match || isTextResult(text)) return null;

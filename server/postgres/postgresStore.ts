@@ -1,6 +1,8 @@
 import type { Pool } from 'pg';
 import type { HandoutStore, Upload, UploadResult } from '../store';
 
+const PIECE_BYTES = 32_768;
+
 // Each has a name, so that a connection plans it only once.
 const INSERT = {
   name: 'insert',
@@ -15,7 +17,10 @@ const COMPARE = {
 const READ = {
   name: 'read',
   // pg receives every value as text, and base64 is a third shorter than the default hex.
-  text: `SELECT encode(body, 'base64') AS body FROM handouts WHERE id = $1 AND expires_at > $2`,
+  // It comes in pieces, since Node takes far longer over one large string than several small ones.
+  text: `SELECT encode(substr(body, start, ${PIECE_BYTES}), 'base64') AS piece
+         FROM handouts, generate_series(1, length(body), ${PIECE_BYTES}) AS start
+         WHERE id = $1 AND expires_at > $2 ORDER BY start`,
 };
 const REVOKE = {
   name: 'revoke',
@@ -40,8 +45,9 @@ export function createPostgresStore(pool: Pool, maxStorageBytes: number): Handou
       return rowCount ? { outcome: 'created', expiresAt } : whyNotInserted(upload, now);
     },
     async get(id, now) {
-      const [row] = (await pool.query({ ...READ, values: [id, now] })).rows;
-      return row?.body ? Buffer.from(row.body, 'base64') : null;
+      const { rows } = await pool.query({ ...READ, values: [id, now] });
+      const pieces = rows.map(({ piece }) => Buffer.from(piece, 'base64'));
+      return pieces.length > 0 ? Buffer.concat(pieces) : null;
     },
     async revoke(id, barredUntil) {
       await pool.query({ ...REVOKE, values: [id, barredUntil] });

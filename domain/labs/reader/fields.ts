@@ -1,6 +1,7 @@
 import { joinCells } from '@/domain/documents/cells';
 import type { Cell, Line } from '@/domain/documents/types';
-import { couldBeRange, couldBeValue, kindOf } from './kinds';
+import { memoise } from '../memoise';
+import { couldBeRange, couldBeValue, kindOf, PLAIN_NUMBER } from './kinds';
 import { splitCell, type Piece } from './splitCell';
 import type { Field } from './types';
 import { isKnown } from './words';
@@ -27,12 +28,16 @@ function spread(cell: Cell, pieces: Piece[]): Field[] {
   });
 }
 
-function splitAtSeparators(cell: Cell): Field[] {
-  const parts = cell.text
+const partsOf = memoise((text) =>
+  text
     .split(SEPARATOR)
     .map((part) => part.replace(LOOSE_PUNCTUATION, '').replace(UNFINISHED_ASIDE, ''))
-    .filter((part) => part !== '');
-  if (parts[0] === cell.text) return [{ ...cell, kind: kindOf(cell.text), runsOn: false }];
+    .filter((part) => part !== ''),
+);
+
+function splitAtSeparators(cell: Cell): Field[] {
+  const parts = PLAIN_NUMBER.test(cell.text) ? [cell.text] : partsOf(cell.text);
+  if (parts[0] === cell.text) return [{ kind: kindOf(cell.text), runsOn: false, ...cell }];
   return spread(
     cell,
     parts.map((text) => ({ text, kind: kindOf(text) })),

@@ -7,7 +7,7 @@ import type { Field, Kind } from './types';
 
 export const DIGIT = /[\d०-९]/;
 
-const PLAIN_NUMBER = /^\d+(?:[.,]\d+)?$/;
+export const PLAIN_NUMBER = /^\d+(?:[.,]\d+)?$/;
 const PLAIN_RANGE = /^\d+(?:[.,]\d+)? ?[-–~] ?\d+(?:[.,]\d+)?$/;
 const TIME_OF_DAY = /^[\s,()à@-]*(?:\d\d?[:h]\d\d(?::\d\d)? ?(?:[ap]m)?(?: ?[a-z]{1,4}\.?)?)?\)?$/i;
 /** "2 hours" and "24 h" tell how a sample was taken. No result is given in hours. */

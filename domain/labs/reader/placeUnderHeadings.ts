@@ -90,9 +90,9 @@ function fillsEachColumn({ fields, line }: Strip, columns: Column[]): boolean {
 export function placeUnderHeadings(strip: Strip, columns: Column[]): PlacedField[] {
   const chosen = fillsEachColumn(strip, columns) ? columns : cheapestColumns(strip, columns);
   return strip.fields.map((field, index) => ({
-    ...field,
     role: chosen[index]?.role ?? 'unknown',
     column: chosen[index],
     date: chosen[index]?.date,
+    ...field,
   }));
 }

@@ -1,4 +1,5 @@
 import type { Biomarker } from '@/data/biomarkers/types';
+import { memoise } from '../memoise';
 import { decadesBetween, unitMeanings, type Unit } from './recognise';
 
 /** What a printed unit means for one biomarker. */
@@ -16,8 +17,7 @@ interface UnitFit {
  */
 const MAX_DECADES = 3.5;
 
-/** Null when the biomarker is not measured in that unit. */
-export function fitUnit(biomarker: Biomarker, printed: string): UnitFit | null {
+function workOutFit(biomarker: Biomarker, printed: string): UnitFit | null {
   const listed = Object.entries({ [biomarker.unit]: 1, ...biomarker.factors });
   for (const [spelling, factor = null] of listed) {
     const [known] = unitMeanings(spelling);
@@ -30,6 +30,15 @@ export function fitUnit(biomarker: Biomarker, printed: string): UnitFit | null {
     };
   }
   return null;
+}
+
+const fitters = new Map<Biomarker, (printed: string) => UnitFit | null>();
+
+/** Null when the biomarker is not measured in that unit. */
+export function fitUnit(biomarker: Biomarker, printed: string): UnitFit | null {
+  const fit = fitters.get(biomarker) ?? memoise((unit) => workOutFit(biomarker, unit));
+  fitters.set(biomarker, fit);
+  return fit(printed);
 }
 
 function nearestMeaning(printed: string, known: Unit): Unit | undefined {
