@@ -41,7 +41,9 @@ test('allows plain HTTP to the phone itself', () => {
 });
 
 test('starts with the newest mid-priced model', () => {
-  expect(chatModels(['claude-opus-5', 'claude-sonnet-5', 'claude-sonnet-4'])[0]).toBe('claude-sonnet-5');
+  expect(chatModels(['claude-opus-5', 'claude-sonnet-5', 'claude-sonnet-4'])[0]).toBe(
+    'claude-sonnet-5',
+  );
 });
 
 test('leaves out models that cannot chat', () => {

@@ -2,7 +2,7 @@ import { emergencyIn } from './emergency';
 
 test.each([
   'I have CHEST PAIN',
-  "i cant breathe",
+  'i cant breathe',
   'My chest feels really tight',
   'no fever but chest pain since noon',
   'J’ai une douleur dans la poitrine',

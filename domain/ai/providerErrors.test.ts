@@ -14,7 +14,9 @@ test('waits only for the limit that is used up', () => {
 });
 
 test('reads a retry-after that is a date', () => {
-  expect(resetOf({ 'retry-after': 'Thu, 07 Jan 2027 08:05:00 GMT' })).toBe('2027-01-07T08:05:00.000Z');
+  expect(resetOf({ 'retry-after': 'Thu, 07 Jan 2027 08:05:00 GMT' })).toBe(
+    '2027-01-07T08:05:00.000Z',
+  );
 });
 
 test.each([{}, { 'retry-after': 'soon' }])('invents no reset time from %j', (headers) => {

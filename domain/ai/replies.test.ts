@@ -21,6 +21,9 @@ test('puts explanations in the order of their items', () => {
   expect(parseExplanation(explaining(2, 1), 2).explanations).toEqual(['About 1.', 'About 2.']);
 });
 
-test.each([[[1]], [[1, 1]], [[1, 3]], [[1, 2, 3]]])('rejects items %j when two were sent', (items) => {
-  expect(parseExplanation(explaining(...items), 2)).toBeNull();
-});
+test.each([[[1]], [[1, 1]], [[1, 3]], [[1, 2, 3]]])(
+  'rejects items %j when two were sent',
+  (items) => {
+    expect(parseExplanation(explaining(...items), 2)).toBeNull();
+  },
+);

@@ -10,7 +10,10 @@ let server;
 beforeEach(async () => (server = await startProvider()));
 afterEach(() => server.stop());
 
-const anthropic = (type, message, more = {}) => ({ type: 'error', error: { type, message, ...more } });
+const anthropic = (type, message, more = {}) => ({
+  type: 'error',
+  error: { type, message, ...more },
+});
 const openai = (code, message = 'No.') => ({ error: { type: code, code, message } });
 
 const REJECTED = { status: 'keyMissing', pause: 'keyRejected' };
@@ -76,7 +79,8 @@ describe.each(PROVIDERS)('%s', (provider) => {
   test('checks a key with one request that has no body', async () => {
     server.answerJson(200, { data: [{ id: 'a-model' }] });
     await connect(services, { provider, address: server.address, key: KEY });
-    const header = provider === 'anthropic' ? { 'x-api-key': KEY } : { authorization: `Bearer ${KEY}` };
+    const header =
+      provider === 'anthropic' ? { 'x-api-key': KEY } : { authorization: `Bearer ${KEY}` };
     expect(server.requests).toMatchObject([{ body: '', headers: header }]);
   });
 

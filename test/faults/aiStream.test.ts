@@ -24,7 +24,9 @@ describe.each([
   ['is dropped', () => openResponse.destroy()],
   ['turns to rubbish', () => openResponse.end('data: {"choi\n\n')],
 ])('when the stream %s', (_name, cut) => {
-  beforeEach(() => expect(ask(services, 'Is it fine?', { onText: cut })).rejects.toThrow('unreachable'));
+  beforeEach(() =>
+    expect(ask(services, 'Is it fine?', { onText: cut })).rejects.toThrow('unreachable'),
+  );
 
   test('half a reply is not kept as an answer', async () => {
     expect(await savedMessages(services)).toEqual([]);

@@ -12,7 +12,11 @@ import { approve } from '../ai';
 export function approveRedacted(services: Services, proposal: Proposal) {
   const { t } = translatorFor('en');
   return approve(proposal, (source) => {
-    const found = findIdentifiers([source], { today: today(services), language: 'en', hiddenWords: [] });
+    const found = findIdentifiers([source], {
+      today: today(services),
+      language: 'en',
+      hiddenWords: [],
+    });
     const drafts = hideFindings([{ source, marks: [] }], found, (finding, number) =>
       placeholderFor(finding, number, t),
     );

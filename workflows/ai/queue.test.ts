@@ -31,7 +31,9 @@ test('a refused job is held and lets the next one pass', async () => {
   await queue('Second');
   services.ai.failWith('refused');
   for (let round = 0; round < 3; round += 1) await sendNextQueued(services);
-  expect(await listQueue(services.db)).toMatchObject([{ heldBy: 'refused', job: { title: 'First' } }]);
+  expect(await listQueue(services.db)).toMatchObject([
+    { heldBy: 'refused', job: { title: 'First' } },
+  ]);
   expect(services.ai.requests).toHaveLength(2);
 });
 

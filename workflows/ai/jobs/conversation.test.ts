@@ -31,7 +31,10 @@ test('an earlier turn is resent with its age in days', async () => {
   services.clock.set('2027-01-10T08:00:00Z');
   await ask(services, 'Second');
   const questions = lastRequest().messages.filter(({ role }) => role === 'user');
-  expect(questions.map(({ content }) => content)).toEqual(['(Written 3 days ago)\nFirst', 'Second']);
+  expect(questions.map(({ content }) => content)).toEqual([
+    '(Written 3 days ago)\nFirst',
+    'Second',
+  ]);
 });
 
 test('a request stops growing as its conversation does', async () => {
@@ -64,7 +67,10 @@ test('Explain says how a result moved since the one before', async () => {
 test('Explain covers every result of a large import, in several requests', async () => {
   const names = Array.from({ length: 45 }, (_, index) => `Marker ${index}`);
   await storeLabs(services, ...names.map((name) => ({ ...GLUCOSE, name, sourceDocId: 'import' })));
-  const [, reply] = await savedMessages(services, await explain(services, { sourceDocId: 'import' }));
+  const [, reply] = await savedMessages(
+    services,
+    await explain(services, { sourceDocId: 'import' }),
+  );
   expect(reply.explained.filter(({ text }) => text)).toHaveLength(45);
   expect(services.ai.requests).toHaveLength(3);
 });
