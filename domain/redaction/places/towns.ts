@@ -10,6 +10,7 @@ import {
   meansNothingElse,
   namesACondition,
 } from '../names/likeness';
+import { unpackWords } from '../text/packedWords';
 import {
   isCapitalised,
   opensSentence,
@@ -22,8 +23,8 @@ import { anyOf, followedBy, precededBy, spanOf, termsOf } from '../text/patterns
 import { isFieldName, isFieldValue, phrases } from '../text/phrases';
 import type { Span } from '../types';
 
-export const TOWNS = phrases({ any: names.towns, hi: places.HINDI_TOWNS });
-export const COUNTRIES = phrases({ any: names.countries });
+export const TOWNS = phrases({ any: unpackWords(names.towns).join(' '), hi: places.HINDI_TOWNS });
+export const COUNTRIES = phrases({ any: unpackWords(names.countries).join(' ') });
 export const RESIDENCE = phrases(places.RESIDENCE_CUES);
 const LABELS = phrases(places.TOWN_LABELS);
 const INSTITUTIONS = phrases(places.INSTITUTIONS);

@@ -8,6 +8,7 @@ import { MEDICAL_ENDINGS, MEDICAL_WORDS, MEDICINES } from '@/data/redaction/medi
 import { NAME_LABELS, NOT_NAMES, PERSON_CUES, RELATIVES, TITLES } from '@/data/redaction/nameCues';
 import type { SpacedLanguage } from './languages';
 import { foldTerm } from './fold';
+import { unpackWords } from './packedWords';
 import { LETTERS, oneOf, precededBy, termsOf } from './patterns';
 import { remembering } from './remembering';
 
@@ -30,7 +31,7 @@ export interface Entry {
   isListed: boolean;
 }
 
-export const setOf = (list: string): Set<string> => new Set(list.split(' '));
+export const setOf = (packed: string): Set<string> => new Set(unpackWords(packed));
 
 export const NEVER_NAMES = new Set(termsOf(NOT_NAMES, TITLES, MEDICINES));
 /** The shorter words in the names of lab tests are too often something else. */
